@@ -1,0 +1,39 @@
+import { colord, extend } from 'colord';
+import a11yPlugin from 'colord/plugins/a11y';
+
+extend([a11yPlugin]);
+
+export const DEFAULT_ACCENT_COLOUR = '#FF6B35';
+
+const MIN_TEXT_CONTRAST = 4.5;
+const LIGHTNESS_STEP = 0.01;
+const DARK_TEXT = '#1A1A1A';
+const LIGHT_TEXT = '#FFFFFF';
+const DARKEST_LIGHT_SURFACE = '#F6F7F9';
+const LIGHTEST_DARK_SURFACE = '#2D2D2D';
+
+function adjustUntilReadable(colour, background, lightnessStep) {
+  let adjusted = colord(colour);
+  while (adjusted.contrast(background) < MIN_TEXT_CONTRAST) {
+    adjusted = adjusted.lighten(lightnessStep);
+  }
+  return adjusted.toHex().toUpperCase();
+}
+
+/**
+ * Derives readable companions for any brand colour.
+ * - `accent` fills controls on light surfaces, with `onAccent` as its text.
+ * - `accentText` is the accent as text on light surfaces.
+ * - `accentOnDark` is the accent as fill or text on dark surfaces; dark text is readable on it.
+ */
+export function deriveAccentColours(brandColour) {
+  const carriesDarkText = colord(brandColour).contrast(DARK_TEXT) >= MIN_TEXT_CONTRAST;
+  return {
+    accent: carriesDarkText
+      ? brandColour
+      : adjustUntilReadable(brandColour, LIGHT_TEXT, -LIGHTNESS_STEP),
+    onAccent: carriesDarkText ? DARK_TEXT : LIGHT_TEXT,
+    accentText: adjustUntilReadable(brandColour, DARKEST_LIGHT_SURFACE, -LIGHTNESS_STEP),
+    accentOnDark: adjustUntilReadable(brandColour, LIGHTEST_DARK_SURFACE, LIGHTNESS_STEP),
+  };
+}

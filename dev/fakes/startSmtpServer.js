@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+/**
+ * Starts an SMTP server on a free loopback port that records parsed `messages`.
+ * `rejections` maps a recipient address to the SMTP reply code that refuses it.
+ */
+export async function startSmtpServer({ onMessage } = {}) {
+  const messages = [];
+  const rejections = new Map();
+
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onRcptTo({ address }, session, callback) {
+      const responseCode = rejections.get(address);
+      callback(responseCode && Object.assign(new Error('Recipient refused'), { responseCode }));
+    },
+    async onData(stream, session, callback) {
+      const message = await simpleParser(stream);
+      messages.push(message);
+      onMessage?.(message);
+      callback();
+    },
+  });
+  smtpServer.on('error', (error) => console.warn(`SMTP client connection failed: ${error.code}`));
+
+  const listener = smtpServer.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+
+  return {
+    url: `smtp://127.0.0.1:${listener.address().port}?requireTLS=false`,
+    messages,
+    rejections,
+    close: () => new Promise((resolve) => smtpServer.close(resolve)),
+  };
+}

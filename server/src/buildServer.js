@@ -1,0 +1,43 @@
+import path from 'node:path';
+import autoload from '@fastify/autoload';
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { buildLoggerOptions } from './loggerOptions.js';
+import { authenticationPlugin } from './plugins/authenticationPlugin.js';
+import { errorMappingPlugin, handleError } from './plugins/errorMappingPlugin.js';
+import { openApiPlugin } from './plugins/openApiPlugin.js';
+import { rateLimitPlugin } from './plugins/rateLimitPlugin.js';
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+/** Builds the API. `emailSender` and `smsSender` are null when that channel is not configured. */
+export async function buildServer({ config, database, emailSender, smsSender }) {
+  const server = Fastify({
+    logger: buildLoggerOptions(config),
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: handleError,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+
+  await server.register(errorMappingPlugin);
+  await server.register(helmet);
+  await server.register(cors, {
+    origin: config.corsOrigin ?? false,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  });
+  await server.register(compress, { globalDecompression: false });
+  await server.register(authenticationPlugin, { config, database });
+  await server.register(rateLimitPlugin, { config });
+  await server.register(openApiPlugin);
+  await server.register(autoload, {
+    dir: path.join(import.meta.dirname, 'modules'),
+    matchFilter: /Routes\.js$/,
+    dirNameRoutePrefix: false,
+    options: { config, database, emailSender, smsSender },
+  });
+
+  return server;
+}

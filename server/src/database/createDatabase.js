@@ -1,0 +1,27 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import noop from 'lodash/noop.js';
+import pg from 'pg';
+import Cursor from 'pg-cursor';
+
+export const CONNECTION_TIMEOUT_MS = 5000;
+
+// A date stays YYYY-MM-DD so that it never passes through a time zone. Counts fit a Number.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.DATE, String);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** Creates the owner connection pool, which row-level security does not restrict. */
+export function createDatabase({ databaseUrl, databasePoolSize }) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: databasePoolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types,
+  });
+
+  // A lost connection fails its own query and is replaced. Unheard, its event would end the process.
+  pool.on('error', noop);
+  pool.on('connect', (client) => client.on('error', noop));
+
+  return new Kysely({ dialect: new PostgresDialect({ pool, cursor: Cursor }) });
+}

@@ -1,0 +1,71 @@
+import { NotFoundError } from '../../http/errors.js';
+
+const PROSPECT_COLUMNS = [
+  'prospects.id',
+  'prospects.dealer_id',
+  'prospects.owner_id',
+  'prospects.name',
+  'prospects.phone',
+  'prospects.email',
+  'prospects.postal_address',
+  'prospects.consent_email',
+  'prospects.consent_sms',
+  'prospects.consent_post',
+  'prospects.source',
+  'prospects.model_interest_id',
+  'prospects.fleet_customer_id',
+  'prospects.status',
+  'prospects.last_open_status',
+  'prospects.lost_reason',
+  'prospects.lost_competitor',
+  'prospects.duplicate_of_id',
+  'prospects.closed_at',
+  'prospects.deletion_requested_at',
+  'prospects.erased_at',
+  'prospects.created_at',
+  'prospects.updated_at',
+];
+
+/** Selects prospects as the API returns them. */
+export const selectProspects = (transaction) =>
+  transaction
+    .selectFrom('prospects')
+    .select(PROSPECT_COLUMNS)
+    .select(({ selectFrom }) => [
+      selectFrom('users')
+        .select('name')
+        .whereRef('users.id', '=', 'prospects.owner_id')
+        .as('owner_name'),
+      selectFrom('models')
+        .select('name')
+        .whereRef('models.id', '=', 'prospects.model_interest_id')
+        .as('model_interest_name'),
+      selectFrom('fleet_customers')
+        .select('company')
+        .whereRef('fleet_customers.id', '=', 'prospects.fleet_customer_id')
+        .as('fleet_customer_company'),
+    ]);
+
+export const getProspect = (transaction, id) =>
+  selectProspects(transaction)
+    .where('prospects.id', '=', id)
+    .executeTakeFirstOrThrow(() => new NotFoundError('prospect', id));
+
+export const lockProspect = (transaction, id) =>
+  selectProspects(transaction)
+    .where('prospects.id', '=', id)
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => new NotFoundError('prospect', id));
+
+export async function insertProspect(transaction, values) {
+  const { id } = await transaction
+    .insertInto('prospects')
+    .values(values)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function updateProspect(transaction, id, values) {
+  await transaction.updateTable('prospects').set(values).where('id', '=', id).execute();
+}

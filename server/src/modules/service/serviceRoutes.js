@@ -1,0 +1,15 @@
+import { sql } from 'kysely';
+
+export default async function registerServiceRoutes(server, { database }) {
+  // Every phone in a showroom polls this from one address, so it has no rate limit.
+  server.get(
+    '/health',
+    { config: { isPublic: true, rateLimit: false }, logLevel: 'warn' },
+    async () => {
+      await sql`SELECT 1`.execute(database);
+      return { status: 'ok' };
+    },
+  );
+
+  server.get('/openapi.json', { config: { isPublic: true } }, () => server.swagger());
+}

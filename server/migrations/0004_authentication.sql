@@ -1,4 +1,4 @@
--- These tables have no grant and no policy: only the owner connection reads them.
+-- Only the owner connection reads the secrets in these tables.
 
 CREATE TABLE user_passwords (
   user_id uuid PRIMARY KEY REFERENCES users,
@@ -23,6 +23,15 @@ CREATE TABLE refresh_tokens (
 
 CREATE INDEX ON refresh_tokens (session_id);
 
+-- The single-use links in invitation and forgotten-password e-mails.
+CREATE TABLE password_links (
+  token_hash text PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users,
+  expires_at timestamptz(3) NOT NULL
+);
+
+CREATE INDEX ON password_links (user_id);
+
 -- Counted here so that a limit holds across server instances. key_hash hides the e-mail address.
 CREATE TABLE attempt_counters (
   key_hash text PRIMARY KEY,
@@ -33,7 +42,27 @@ CREATE TABLE attempt_counters (
 ALTER TABLE user_passwords ENABLE ROW LEVEL SECURITY;
 ALTER TABLE sessions ENABLE ROW LEVEL SECURITY;
 ALTER TABLE refresh_tokens ENABLE ROW LEVEL SECURITY;
+ALTER TABLE password_links ENABLE ROW LEVEL SECURITY;
 ALTER TABLE attempt_counters ENABLE ROW LEVEL SECURITY;
+
+-- Administrators see who has accepted an invitation, never a hash.
+GRANT SELECT (user_id) ON user_passwords TO showlane_admin;
+CREATE POLICY admin_scope ON user_passwords FOR SELECT TO showlane_admin USING (true);
+
+-- A link sent to a previous address stops working, and reactivation revives no session.
+CREATE FUNCTION revoke_user_access() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  DELETE FROM password_links WHERE user_id = NEW.id;
+  DELETE FROM sessions WHERE user_id = NEW.id AND NOT NEW.active;
+  RETURN NULL;
+END $$;
+
+REVOKE EXECUTE ON FUNCTION revoke_user_access FROM PUBLIC;
+
+CREATE TRIGGER revoke_user_access AFTER UPDATE OF active, email ON users
+  FOR EACH ROW WHEN (NOT NEW.active OR OLD.email IS DISTINCT FROM NEW.email)
+  EXECUTE FUNCTION revoke_user_access();
 
 -- Switches the current transaction to the session's user and returns that user.
 -- Returns no row, and switches nothing, if the session has ended or the user is inactive.

@@ -1,6 +1,15 @@
 import { DEFAULT_ACCENT_COLOUR } from '@showlane/domain/accounts/branding';
 import { sql } from 'kysely';
 
+const PRODUCT_NAME = 'Showlane';
+
+/** The branding of a network that sets none. */
+export const buildDefaultBranding = (name) => ({
+  name,
+  accent_colour: DEFAULT_ACCENT_COLOUR,
+  logo_id: null,
+});
+
 /**
  * Returns `{ name, accent_colour, logo_id }` for an organisation. Each value comes from the
  * nearest organisation, going up the tree, that sets it.
@@ -14,8 +23,18 @@ export async function getBranding(transaction, orgId) {
   `.execute(transaction);
 
   const [national] = organisations;
-  const defaults = { name: national.name, accent_colour: DEFAULT_ACCENT_COLOUR, logo_id: null };
+  const defaults = buildDefaultBranding(national.name);
   return Object.assign(defaults, ...organisations.map(({ branding }) => branding));
+}
+
+/** The branding of a public page that belongs to no organisation, such as an unknown link. */
+export async function getNationalBranding(transaction) {
+  const national = await transaction
+    .selectFrom('organisations')
+    .select('id')
+    .where('level', '=', 'national')
+    .executeTakeFirst();
+  return national ? getBranding(transaction, national.id) : buildDefaultBranding(PRODUCT_NAME);
 }
 
 /** Returns `{ content_type, content }`, or undefined if `logoId` is null or unknown. */

@@ -1,0 +1,31 @@
+import { randomBytes } from 'node:crypto';
+import { postRecord } from './factories.js';
+
+const generateVin = () => `WVW${randomBytes(7).toString('hex').toUpperCase()}`;
+
+/** The fields that describe a car, with a new VIN. */
+export const buildCarDetails = (values = {}) => ({
+  vin: generateVin(),
+  make: 'Volkswagen',
+  model: 'Golf',
+  year: 2019,
+  mileage_km: 64000,
+  body_style: 'hatchback',
+  colour_hex: '#1F4E9C',
+  ...values,
+});
+
+/** Creates a car in stock. `user` is used-car staff or a manager. */
+export const createUsedCar = (user, values = {}) =>
+  postRecord(
+    user,
+    '/used-cars',
+    buildCarDetails({ status: 'in_stock', appraisal: '12345.00', asking: '14950.00', ...values }),
+  );
+
+/** Records a trade-in that awaits its appraisal. */
+export const createTradeIn = (user, prospect, values = {}) =>
+  postRecord(user, '/used-cars', buildCarDetails({ trade_in_prospect_id: prospect.id, ...values }));
+
+export const reserveUsedCar = (user, car, prospect) =>
+  postRecord(user, `/used-cars/${car.id}/reserve`, { prospect_id: prospect.id });

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { postRecord } from './factories.js';
+import { sellUsedCar } from '../../src/modules/stock/stockSaleService.js';
+import { createColleague, createProspect, createUser, postRecord } from './factories.js';
 
 const generateVin = () => `WVW${randomBytes(7).toString('hex').toUpperCase()}`;
 
@@ -29,3 +30,23 @@ export const createTradeIn = (user, prospect, values = {}) =>
 
 export const reserveUsedCar = (user, car, prospect) =>
   postRecord(user, `/used-cars/${car.id}/reserve`, { prospect_id: prospect.id });
+
+/** Marks `car` sold to `prospect`, as winning does, without closing the prospect. */
+export const sellCarTo = (user, car, prospect) =>
+  user.runTransaction((transaction) =>
+    sellUsedCar(transaction, { usedCarId: car.id, prospectId: prospect.id }),
+  );
+
+export const fetchUsedCar = async (user, car) => (await user.api.get(`/used-cars/${car.id}`)).body;
+
+/** Creates a dealer with used-car staff, a manager and two salespeople, the first with a prospect. */
+export async function createStockTeam(context) {
+  const salesperson = await createUser(context);
+  const [appraiser, manager, colleague, prospect] = await Promise.all([
+    createColleague(context, salesperson, { role: 'used_sales', name: 'Piotr Nowak' }),
+    createColleague(context, salesperson, { role: 'manager', name: 'Orla Brennan' }),
+    createColleague(context, salesperson),
+    createProspect(salesperson),
+  ]);
+  return { salesperson, appraiser, manager, colleague, prospect };
+}

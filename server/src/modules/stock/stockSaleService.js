@@ -1,8 +1,6 @@
 // What a prospect's deal does to stock. Each caller has already locked the prospect.
 import { ConflictError, RuleError } from '../../http/errors.js';
-import { lockUsedCar, updateUsedCars } from './usedCarQueries.js';
-
-const RELEASED_VALUES = { status: 'in_stock', reserved_prospect_id: null, buyer_prospect_id: null };
+import { lockUsedCar, releaseUsedCars, updateUsedCars } from './usedCarQueries.js';
 
 /**
  * Locks and returns a car that is in stock or reserved for `prospectId`, without its appraisal.
@@ -36,12 +34,12 @@ export async function sellUsedCar(transaction, { usedCarId, prospectId }) {
 export async function releaseSoldCar(transaction, sale) {
   if (!sale.used_car_id) return;
   const conditions = { id: sale.used_car_id, buyer_prospect_id: sale.prospect_id };
-  await updateUsedCars(transaction, conditions, RELEASED_VALUES);
+  await releaseUsedCars(transaction, conditions);
 }
 
 /** Returns the cars reserved for `prospectId` to stock, and resolves to their count. */
 export const releaseReservedCars = (transaction, prospectId) =>
-  updateUsedCars(transaction, { reserved_prospect_id: prospectId }, RELEASED_VALUES);
+  releaseUsedCars(transaction, { reserved_prospect_id: prospectId });
 
 /** Moves a duplicate prospect's trade-ins and reservations to the prospect that is kept. */
 export async function moveProspectCars(transaction, { fromProspectId, toProspectId }) {

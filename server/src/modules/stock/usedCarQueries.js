@@ -100,3 +100,10 @@ export async function updateUsedCars(transaction, conditions, values) {
   const { numUpdatedRows } = await query.executeTakeFirst();
   return Number(numUpdatedRows);
 }
+
+export const releaseUsedCars = (transaction, conditions) =>
+  updateUsedCars(transaction, conditions, {
+    status: 'in_stock',
+    reserved_prospect_id: null,
+    buyer_prospect_id: null,
+  });

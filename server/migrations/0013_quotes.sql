@@ -33,6 +33,9 @@ CREATE TABLE quotes (
 );
 
 CREATE INDEX ON quotes (prospect_id);
+CREATE INDEX ON quotes (owner_id, created_at, id);
+CREATE INDEX ON quotes (dealer_id, created_at, id);
+CREATE INDEX ON quotes (created_at, id);
 
 CALL create_customer_record_policies('quotes');
 GRANT INSERT ON quotes TO showlane_user, showlane_dealer;

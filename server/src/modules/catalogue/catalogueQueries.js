@@ -10,16 +10,15 @@ const COMPANY_KEYSET = {
   cursorSchema: z.tuple([nameField, idField]),
 };
 
-const listActiveModels = (transaction) =>
+const selectActiveModels = (transaction) =>
   transaction
     .selectFrom('models')
     .selectAll()
     .where('active', '=', true)
     .orderBy('base_price')
-    .orderBy('name')
-    .execute();
+    .orderBy('name');
 
-const listActiveOptions = (transaction) =>
+const selectActiveOptions = (transaction) =>
   transaction
     .selectFrom('options')
     .innerJoin('models', 'models.id', 'options.model_id')
@@ -27,11 +26,16 @@ const listActiveOptions = (transaction) =>
     .where('options.active', '=', true)
     .where('models.active', '=', true)
     .orderBy('options.sort_index')
-    .orderBy('options.code')
-    .execute();
+    .orderBy('options.code');
+
+export const findActiveModel = (transaction, modelId) =>
+  selectActiveModels(transaction).where('id', '=', modelId).executeTakeFirst();
+
+export const listActiveModelOptions = (transaction, modelId) =>
+  selectActiveOptions(transaction).where('options.model_id', '=', modelId).execute();
 
 // Future campaigns are included, so that a cached catalogue prices correctly on later days.
-const listUnexpiredCampaigns = (transaction, currentDate) =>
+export const listUnexpiredCampaigns = (transaction, currentDate) =>
   transaction
     .selectFrom('sales_campaigns')
     .selectAll()
@@ -41,8 +45,8 @@ const listUnexpiredCampaigns = (transaction, currentDate) =>
     .execute();
 
 export const getCatalogue = async (transaction, user) => ({
-  models: await listActiveModels(transaction),
-  options: await listActiveOptions(transaction),
+  models: await selectActiveModels(transaction).execute(),
+  options: await selectActiveOptions(transaction).execute(),
   sales_campaigns: await listUnexpiredCampaigns(transaction, getCurrentDate(user.time_zone)),
 });
 

@@ -1,0 +1,5 @@
+/** Returns "superseded", "expired" or "valid" on `date`. `valid_until` is inclusive. */
+export function getQuoteState(quote, date) {
+  if (quote.superseded_by_id) return 'superseded';
+  return date > quote.valid_until ? 'expired' : 'valid';
+}

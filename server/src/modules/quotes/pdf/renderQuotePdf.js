@@ -1,0 +1,36 @@
+import { fileURLToPath } from 'node:url';
+import { createFormatters } from '@showlane/domain/common/formatters';
+import pdfmake from 'pdfmake';
+import { buildQuoteDocument } from './buildQuoteDocument.js';
+import { PDF_LAYOUTS } from './pdfTheme.js';
+
+const resolveFontPath = (weight) =>
+  fileURLToPath(import.meta.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`));
+
+// The PDF standard fonts cover only Windows-1252. Inter also has Latin Extended, Greek and Cyrillic.
+const FONT_PATHS = { normal: resolveFontPath('400Regular'), bold: resolveFontPath('600SemiBold') };
+
+pdfmake.setFonts({ Inter: FONT_PATHS });
+pdfmake.setUrlAccessPolicy(() => false);
+pdfmake.setLocalAccessPolicy((filePath) => Object.values(FONT_PATHS).includes(filePath));
+
+// pdfmake reports the page count only to its header and footer callbacks.
+async function renderDocument(definition) {
+  let pageCount;
+  const header = (pageNumber, totalPageCount) => {
+    pageCount = totalPageCount;
+  };
+  const content = await pdfmake.createPdf({ ...definition, header }).getBuffer();
+  return { content, pageCount };
+}
+
+/** Renders `{ quote, branding, logo }` on A4. The same input always gives the same bytes. */
+export async function renderQuotePdf(brandedQuote, market) {
+  const formatters = createFormatters(market, brandedQuote.quote.dealer.time_zone);
+  let pdf;
+  for (const layout of PDF_LAYOUTS) {
+    pdf = await renderDocument(buildQuoteDocument({ ...brandedQuote, formatters, layout }));
+    if (pdf.pageCount === 1) break;
+  }
+  return pdf.content;
+}

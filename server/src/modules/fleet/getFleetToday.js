@@ -1,1 +1,27 @@
-export const getFleetToday = async () => ({});
+import { hasPermission } from '@showlane/domain/accounts/permissions';
+import { sql } from 'kysely';
+import { selectBookingsWithVehicle } from './bookingQueries.js';
+
+const MAX_BOOKING_COUNT = 20;
+
+const selectEndedBookings = (transaction, state) =>
+  selectBookingsWithVehicle(transaction, sql.table('booking_slots'))
+    .where('slots.state', '=', state)
+    .where('slots.end', '<=', sql`now()`)
+    .orderBy('slots.end')
+    .limit(MAX_BOOKING_COUNT);
+
+/**
+ * Returns the cars that are overdue (for a manager, the whole dealer's) and the user's own
+ * bookings that ended with no check-out.
+ */
+export async function getFleetToday(transaction, user) {
+  if (!hasPermission(user, 'writeBookings')) return {};
+
+  return {
+    overdue_bookings: await selectEndedBookings(transaction, 'out').execute(),
+    missed_bookings: await selectEndedBookings(transaction, 'booked')
+      .where('slots.owner_id', '=', user.id)
+      .execute(),
+  };
+}

@@ -1,0 +1,27 @@
+import { normaliseSearchText } from '@showlane/domain/common/searchText';
+import { colourField, nameField, noteField } from '@showlane/domain/validation/fields';
+
+const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
+
+function parseWithField(field, text) {
+  if (FORMULA_ERROR.test(text)) return { errorCode: 'formula_error' };
+  const { data, error } = field.safeParse(text);
+  return error ? { errorCode: error.issues[0].message } : { value: data };
+}
+
+export const buildNameParser = () => (text) => parseWithField(nameField, text);
+
+export const buildDescriptionParser = () => (text) => parseWithField(noteField, text);
+
+export const buildColourParser = () => (text) =>
+  parseWithField(colourField, text.replace(/^#?/, '#'));
+
+export const buildCodeListParser = () => (text) => {
+  const codes = text.split('|').map((code) => code.trim());
+  return { value: [...new Set(codes.filter(Boolean))] };
+};
+
+export const buildChoiceParser = (choices) => (text) => {
+  const value = normaliseSearchText(text);
+  return choices.includes(value) ? { value } : { errorCode: 'invalid_choice' };
+};

@@ -1,30 +1,36 @@
-import { hashPassword } from '@showlane/server/modules/auth/credentialService';
-import { DEV_ACCOUNTS, DEV_PASSWORD } from '../accounts.js';
+import { sql } from 'kysely';
+import { createSeedClock } from './createSeedClock.js';
+import { buildHistories } from './histories/buildHistories.js';
+import { resetRandomSequence } from './random.js';
+import { seedActivities } from './seedActivities.js';
+import { seedFleet } from './seedFleet.js';
+import { seedDealerDetails, seedNationalOrganisation } from './seedOrganisations.js';
+import { seedProspects } from './seedProspects.js';
+import { seedQuotes } from './seedQuotes.js';
+import { seedReferenceData } from './seedReferenceData.js';
+import { seedSales } from './seedSales.js';
+import { seedUsedCars } from './seedUsedCars.js';
+import { seedUsers } from './seedUsers.js';
 
-const ORGANISATIONS = [
-  { code: 'IE', name: 'Aurel Ireland', level: 'national' },
-  { code: 'EAST', name: 'East', level: 'region', parentCode: 'IE' },
-  { code: 'WEST', name: 'West', level: 'region', parentCode: 'IE' },
-  { code: 'NORTHGATE', name: 'Aurel Northgate', level: 'dealer', parentCode: 'EAST' },
-  { code: 'SLIGO', name: 'Aurel Sligo', level: 'dealer', parentCode: 'WEST' },
-];
+/** Fills an empty database with a dealer network and its history up to `now`. */
+export async function seedDatabase(database, now = new Date()) {
+  resetRandomSequence();
+  await database.transaction().execute(async (transaction) => {
+    // Each step reads what earlier steps added to the context.
+    const context = { transaction, clock: createSeedClock(now) };
+    await seedNationalOrganisation(context);
+    context.catalogue = await seedReferenceData(context);
+    Object.assign(context, await seedDealerDetails(context));
+    context.users = await seedUsers(context);
+    context.histories = buildHistories(context);
 
-export async function seedDatabase(database) {
-  const insertRow = (table, values) =>
-    database.insertInto(table).values(values).returningAll().executeTakeFirstOrThrow();
-  const passwordHash = await hashPassword(DEV_PASSWORD);
-  const orgIdByCode = {};
-
-  for (const { parentCode, ...values } of ORGANISATIONS) {
-    const { id } = await insertRow('organisations', {
-      ...values,
-      parent_id: orgIdByCode[parentCode],
-      time_zone: 'Europe/Dublin',
-    });
-    orgIdByCode[values.code] = id;
-  }
-  for (const { email, role, name, orgCode } of DEV_ACCOUNTS) {
-    const { id } = await insertRow('users', { email, role, name, org_id: orgIdByCode[orgCode] });
-    await insertRow('user_passwords', { user_id: id, password_hash: passwordHash });
-  }
+    await seedProspects(context);
+    await seedActivities(context);
+    context.quotes = await seedQuotes(context);
+    context.usedCars = await seedUsedCars(context);
+    await seedSales(context);
+    await seedFleet(context);
+  });
+  // Without statistics, the first requests are planned as if the tables were empty.
+  await sql`ANALYZE`.execute(database);
 }

@@ -1,6 +1,6 @@
+import { MAX_NAME_LENGTH } from '@showlane/domain/validation/fields';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { MAX_NAME_LENGTH } from '@showlane/domain/validation/fields';
 import { useTranslation } from 'react-i18next';
 import { SurfaceContext } from '../../contexts/ThemeContext';
 import { InputAccessoryButton } from '../forms/InputAccessoryButton';

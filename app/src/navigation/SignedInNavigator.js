@@ -1,0 +1,21 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { useProfileRefresh } from '../hooks/useProfileRefresh';
+import { ALL_ROUTES } from './routes/allRoutes';
+import { TabNavigator } from './TabNavigator';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createStackNavigator();
+
+export const SignedInNavigator = () => {
+  const stackOptions = useStackOptions();
+  useProfileRefresh();
+
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {ALL_ROUTES.map(({ name, component }) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+};

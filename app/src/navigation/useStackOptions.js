@@ -1,0 +1,6 @@
+import { useReducedMotion } from 'react-native-reanimated';
+
+const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const REDUCED_MOTION_OPTIONS = { ...STACK_OPTIONS, animation: 'none' };
+
+export const useStackOptions = () => (useReducedMotion() ? REDUCED_MOTION_OPTIONS : STACK_OPTIONS);

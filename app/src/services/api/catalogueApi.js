@@ -1,0 +1,3 @@
+export const fetchCatalogue = (api) => api.get('/catalogue');
+
+export const fetchFleetCustomers = (api, params) => api.get('/fleet-customers', { params });

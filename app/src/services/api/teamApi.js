@@ -1,0 +1,1 @@
+export const fetchTeamMembers = (api) => api.get('/team-members');

@@ -1,0 +1,6 @@
+/** Lets Expo CLI run with no Expo account, internet access or interactive terminal. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};

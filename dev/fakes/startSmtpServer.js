@@ -28,12 +28,18 @@ export async function startSmtpServer({ onMessage } = {}) {
   smtpServer.on('error', (error) => console.warn(`SMTP client connection failed: ${error.code}`));
 
   const listener = smtpServer.listen(0, '127.0.0.1');
+  const sockets = new Set();
+  listener.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.on('close', () => sockets.delete(socket));
+  });
   await once(listener, 'listening');
 
   return {
     url: `smtp://127.0.0.1:${listener.address().port}?requireTLS=false`,
     messages,
     rejections,
+    dropConnections: () => sockets.forEach((socket) => socket.destroy()),
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

@@ -68,7 +68,7 @@ REVOKE EXECUTE ON FUNCTION withdraw_deleted_addresses FROM PUBLIC;
 CREATE TRIGGER withdraw_deleted_addresses
   AFTER UPDATE OF deletion_requested_at, erased_at ON prospects
   FOR EACH ROW WHEN (
-    coalesce(OLD.deletion_requested_at, OLD.erased_at) IS NULL
-    AND coalesce(NEW.deletion_requested_at, NEW.erased_at) IS NOT NULL
+    (OLD.deletion_requested_at IS NULL AND NEW.deletion_requested_at IS NOT NULL)
+    OR (OLD.erased_at IS NULL AND NEW.erased_at IS NOT NULL)
   )
   EXECUTE FUNCTION withdraw_deleted_addresses();

@@ -4,8 +4,8 @@ const MODULES_URL = new URL('../modules/', import.meta.url);
 
 /**
  * Loads the default export of every `modules/<feature>/*Job.js`:
- * `{ taskName, schedule, runTask(dependencies, payload, helpers) }`.
- * `schedule` is an optional cron expression in UTC.
+ * `{ taskName, schedule, runsAtStartup, runTask(dependencies, payload, helpers) }`.
+ * `schedule` is an optional cron expression in UTC. `runsAtStartup` also runs it when a server starts.
  */
 export async function loadJobs() {
   const filePaths = await readdir(MODULES_URL, { recursive: true });

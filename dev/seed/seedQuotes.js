@@ -1,18 +1,14 @@
-import { roundAmount, sumAmounts } from '@showlane/domain/common/money';
-import maxBy from 'lodash/maxBy.js';
-import min from 'lodash/min.js';
+import { listConflictingOptions } from '@showlane/domain/catalogue/configuration';
+import { findBestCampaign } from '@showlane/domain/catalogue/findBestCampaign';
+import { priceNewCar } from '@showlane/domain/quotes/pricing';
 import sortBy from 'lodash/sortBy.js';
 import { getScopeColumns } from './histories/history.js';
 import { insertRows } from './insertRows.js';
 import { generateId, pickBoolean, pickElement } from './random.js';
 
 const FIRST_QUOTE_NUMBER = 1001;
-const VALIDITY_DAY_COUNT = 14;
 const DELIVERY_CHARGE = 850;
 const DEALER_DISCOUNTS = [0, 0, 250, 500, 750];
-
-const areInConflict = (first, second) =>
-  first.excludes.includes(second.id) || second.excludes.includes(first.id);
 
 function pickOptions({ model, quote }) {
   if (quote.optionCodes)
@@ -21,53 +17,29 @@ function pickOptions({ model, quote }) {
   const listOptions = (kind) => model.options.filter((option) => option.kind === kind);
   const options = [pickElement(listOptions('trim')), pickElement(listOptions('colour'))];
   for (const extra of listOptions('extra')) {
-    if (pickBoolean(0.25) && !options.some((option) => areInConflict(option, extra)))
+    if (pickBoolean(0.25) && listConflictingOptions(extra, options).length === 0)
       options.push(extra);
   }
   return options;
 }
 
-const findBestCampaign = (salesCampaigns, model, date) =>
-  maxBy(
-    salesCampaigns.filter(
-      ({ model_id: modelId, starts, ends }) =>
-        (!modelId || modelId === model.id) && starts <= date && date <= ends,
-    ),
-    (campaign) => Number(campaign.discount_pct),
-  );
-
 function buildQuote({ clock, catalogue }, history, number) {
   const { model, quote, tradeIn } = history;
   const options = pickOptions(history);
-  const [trim, colour] = options;
-  const lines = [
-    { id: model.id, kind: 'model', name: model.name, price: model.base_price },
-    ...options.map(({ id, kind, name, price }) => ({ id, kind, name, price })),
-  ];
-  const campaign = findBestCampaign(catalogue.salesCampaigns, model, clock.getDate(quote.day));
-  const subtotal = sumAmounts(lines.map(({ price }) => price));
+  const date = clock.getDate(quote.day);
+  const campaign = findBestCampaign(catalogue.salesCampaigns, model.id, date);
 
   return {
     ...getScopeColumns(history),
     id: generateId(),
     created_by: history.owner.id,
     number,
-    model_id: model.id,
-    option_ids: options.map(({ id }) => id),
-    title: `${model.name} ${trim.name}`,
-    body_style: model.body_style,
-    colour_hex: colour.colour_hex,
-    lines,
-    campaign_id: campaign?.id,
-    campaign_name: campaign?.name,
-    discount_pct: campaign?.discount_pct,
-    total: roundAmount((subtotal * (100 - (campaign?.discount_pct ?? 0))) / 100),
+    ...priceNewCar({ model, options, campaign, date }),
     dealer_discount: pickElement(DEALER_DISCOUNTS),
     delivery_charge: DELIVERY_CHARGE,
     trade_in_allowance: tradeIn?.value ?? 0,
     trade_in_finance_owed: 0,
     trade_in_description: tradeIn && `${tradeIn.year} ${tradeIn.model}`,
-    valid_until: min([clock.getDate(quote.day + VALIDITY_DAY_COUNT), campaign?.ends]),
     created_at: quote.createdAt,
     ...quote.adjustments,
   };

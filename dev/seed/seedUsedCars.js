@@ -1,4 +1,4 @@
-import { normaliseSearchText } from '@showlane/domain/common/searchText';
+import { buildUsedCarSearchText } from '@showlane/domain/stock/buildUsedCarSearchText';
 import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
 import { isWon } from './histories/history.js';
@@ -90,7 +90,7 @@ export async function seedUsedCars(context) {
     .flatMap((dealer) => buildInventory(context, dealer))
     .map((car) => ({
       ...car,
-      search_text: normaliseSearchText([car.year, car.make, car.model, car.vin].join(' ')),
+      search_text: buildUsedCarSearchText(car),
     }));
   await insertRows(context.transaction, 'used_cars', usedCars);
   return usedCars;

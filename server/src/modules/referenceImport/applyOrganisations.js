@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { upsertRows } from './referenceDataQueries.js';
 
 /**
- * Adds and updates regions and dealers. A new one takes its parent's time zone. A national row
+ * Adds and renames regions and dealers. A new one takes its parent's time zone. A national row
  * only gives regions a parent_code to refer to.
  */
 export async function applyOrganisations(transaction, recordsByCode) {
@@ -16,8 +16,12 @@ export async function applyOrganisations(transaction, recordsByCode) {
 
   for (const { code, name, level, parent_code: parentCode } of records) {
     const parent = level === 'region' ? national : rowsByCode.get(parentCode);
-    const { id = randomUUID(), time_zone = parent.time_zone } = rowsByCode.get(code) ?? {};
-    rowsByCode.set(code, { id, code, name, level, parent_id: parent.id, time_zone });
+    const {
+      id = randomUUID(),
+      parent_id = parent.id,
+      time_zone = parent.time_zone,
+    } = rowsByCode.get(code) ?? {};
+    rowsByCode.set(code, { id, code, name, level, parent_id, time_zone });
   }
 
   const rows = records.map(({ code }) => rowsByCode.get(code));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import chunk from 'lodash/chunk.js';
 import { applyOrganisations } from './applyOrganisations.js';
 import {
   deactivateRows,
@@ -7,6 +8,9 @@ import {
   upsertRows,
 } from './referenceDataQueries.js';
 import { buildOptionKey, getFileName } from './referenceFiles.js';
+
+// Rows are built a batch at a time, which bounds the memory that a large file needs.
+const BATCH_SIZE = 250;
 
 /**
  * Makes `recordsByKey` the active rows of `table`. `toColumns(values, idsByKey)` converts a
@@ -20,11 +24,15 @@ async function replaceRecords(
   for (const key of recordsByKey.keys()) {
     if (!idsByKey.has(key)) idsByKey.set(key, randomUUID());
   }
-  const rows = Array.from(recordsByKey, ([key, { row, ...values }]) => ({
-    id: idsByKey.get(key),
-    active: true,
-    ...toColumns(values, idsByKey),
-  }));
+
+  let writtenCount = 0;
+  for (const keys of chunk([...recordsByKey.keys()], BATCH_SIZE)) {
+    const rows = keys.map((key) => {
+      const { row, ...values } = recordsByKey.get(key);
+      return { id: idsByKey.get(key), active: true, ...toColumns(values, idsByKey) };
+    });
+    writtenCount += await upsertRows(transaction, table, rows);
+  }
   const unlistedIds = [...idsByKey.keys()]
     .filter((key) => !recordsByKey.has(key))
     .map((key) => idsByKey.get(key));
@@ -32,7 +40,7 @@ async function replaceRecords(
   const addedCount = idsByKey.size - storedIdsByKey.size;
   return {
     added_count: addedCount,
-    changed_count: (await upsertRows(transaction, table, rows)) - addedCount,
+    changed_count: writtenCount - addedCount,
     deactivated_count: await deactivateRows(transaction, table, unlistedIds),
   };
 }

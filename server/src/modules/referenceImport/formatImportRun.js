@@ -25,6 +25,7 @@ const MESSAGES_BY_CODE = {
   invalid_choice: 'Expected one of:',
   invalid_colour: 'Expected a colour such as #1F4E9C.',
   invalid_number: 'Expected a non-negative number with at most two decimals.',
+  scientific_notation: 'Scientific notation may have dropped digits. Format the cell as a number.',
   not_integer: 'Expected a whole number.',
   unexpected_currency: 'Only prices may have a currency sign, and it must be that of CURRENCY.',
   ambiguous_number:

@@ -1,27 +1,21 @@
 import { sql } from 'kysely';
-import chunk from 'lodash/chunk.js';
-
-const BATCH_SIZE = 1000;
 
 const joinColumns = (columns, ...qualifier) =>
   sql.join(columns.map((column) => sql.id(...qualifier, column)));
 
 /** Inserts `rows`, or updates those whose id is stored. Returns how many it added or changed. */
 export async function upsertRows(transaction, table, rows) {
-  let writtenCount = 0;
-  for (const batch of chunk(rows, BATCH_SIZE)) {
-    const columns = Object.keys(batch[0]);
-    const newValues = joinColumns(columns, 'excluded');
-    const { numAffectedRows } = await sql`
-      INSERT INTO ${sql.table(table)} (${joinColumns(columns)})
-      SELECT ${joinColumns(columns)}
-      FROM json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(batch)})
-      ON CONFLICT (id) DO UPDATE SET (${joinColumns(columns)}) = (${newValues})
-      WHERE (${joinColumns(columns, table)}) IS DISTINCT FROM (${newValues})
-    `.execute(transaction);
-    writtenCount += Number(numAffectedRows);
-  }
-  return writtenCount;
+  if (rows.length === 0) return 0;
+  const columns = Object.keys(rows[0]);
+  const newValues = joinColumns(columns, 'excluded');
+  const { numAffectedRows } = await sql`
+    INSERT INTO ${sql.table(table)} (${joinColumns(columns)})
+    SELECT ${joinColumns(columns)}
+    FROM json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(rows)})
+    ON CONFLICT (id) DO UPDATE SET (${joinColumns(columns)}) = (${newValues})
+    WHERE (${joinColumns(columns, table)}) IS DISTINCT FROM (${newValues})
+  `.execute(transaction);
+  return Number(numAffectedRows);
 }
 
 /** Deactivates the rows with `ids`, and returns how many of them were active. */

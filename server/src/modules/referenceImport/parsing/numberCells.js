@@ -7,6 +7,7 @@ const MAX_PERCENTAGE = 100;
 const SINGLE_GROUP = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const REPEATED_GROUP = /([.,])\d{3}\1\d{3}/;
 const DECIMAL_PART = /([.,])\d{1,2}$/;
+const EXPONENT = /\dE[+-]?\d+$/i;
 const OTHER_SEPARATOR = { '.': ',', ',': '.' };
 
 const findDecimalSeparator = (text) =>
@@ -40,6 +41,8 @@ function buildNumberParser(context, units = []) {
   return (text) => {
     const numberText = removeUnit(text);
     if (/\p{Currency_Symbol}/u.test(numberText)) return { errorCode: 'unexpected_currency' };
+    // A spreadsheet saves 36949 as 3.69E+04, so the exact value is lost.
+    if (EXPONENT.test(numberText)) return { errorCode: 'scientific_notation' };
     if (decimalSeparators.includes(SINGLE_GROUP.exec(numberText)?.[1])) {
       return { errorCode: 'ambiguous_number' };
     }

@@ -21,12 +21,13 @@ export function parseReferenceFile(text, definition, { market, onError }) {
   }));
 
   const recordsByKey = new Map();
-  for (const cells of rows) {
-    const { row } = cells;
-    const record = { row };
+  for (const record of rows) {
+    const { row } = record;
+    // Each value replaces its text in place, so that a large file is not held twice.
     for (const { column, parseCell, emptyResult } of columnParsers) {
-      const { value, errorCode } = cells[column] ? parseCell(cells[column]) : emptyResult;
-      if (errorCode) onError({ row, column, code: errorCode, value: cells[column] });
+      const cellText = record[column];
+      const { value, errorCode } = cellText ? parseCell(cellText) : emptyResult;
+      if (errorCode) onError({ row, column, code: errorCode, value: cellText });
       record[column] = value;
     }
 

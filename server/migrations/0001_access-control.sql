@@ -4,6 +4,7 @@
 
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS btree_gist;
+CREATE EXTENSION IF NOT EXISTS unaccent;
 
 -- Roles belong to the cluster, so another database may have created them, possibly concurrently.
 DO $$

@@ -6,7 +6,9 @@ import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { buildLoggerOptions } from './loggerOptions.js';
+import { appVersionPlugin } from './plugins/appVersionPlugin.js';
 import { authenticationPlugin } from './plugins/authenticationPlugin.js';
+import { connectionDrainPlugin } from './plugins/connectionDrainPlugin.js';
 import { errorMappingPlugin, handleError } from './plugins/errorMappingPlugin.js';
 import { openApiPlugin } from './plugins/openApiPlugin.js';
 import { rateLimitPlugin } from './plugins/rateLimitPlugin.js';
@@ -18,17 +20,20 @@ export async function buildServer({ config, database, emailSender, smsSender }) 
   const server = Fastify({
     logger: buildLoggerOptions(config),
     bodyLimit: MAX_BODY_BYTES,
+    trustProxy: config.trustedProxies,
     frameworkErrors: handleError,
   });
   server.setValidatorCompiler(validatorCompiler);
 
   await server.register(errorMappingPlugin);
+  await server.register(connectionDrainPlugin);
   await server.register(helmet);
   await server.register(cors, {
     origin: config.corsOrigin ?? false,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   });
   await server.register(compress, { globalDecompression: false });
+  await server.register(appVersionPlugin, { config });
   await server.register(authenticationPlugin, { config, database });
   await server.register(rateLimitPlugin, { config });
   await server.register(openApiPlugin);

@@ -4,6 +4,8 @@ import a11yPlugin from 'colord/plugins/a11y';
 extend([a11yPlugin]);
 
 export const DEFAULT_ACCENT_COLOUR = '#FF6B35';
+export const MAX_LOGO_MEGABYTES = 1;
+export const MAX_LOGO_SIDE_PIXELS = 2048;
 
 const MIN_TEXT_CONTRAST = 4.5;
 const LIGHTNESS_STEP = 0.01;
@@ -14,7 +16,8 @@ const LIGHTEST_DARK_SURFACE = '#2D2D2D';
 
 function adjustUntilReadable(colour, background, lightnessStep) {
   let adjusted = colord(colour);
-  while (adjusted.contrast(background) < MIN_TEXT_CONTRAST) {
+  // Contrast is measured after rounding to hex, which can lower it.
+  while (colord(adjusted.toHex()).contrast(background) < MIN_TEXT_CONTRAST) {
     adjusted = adjusted.lighten(lightnessStep);
   }
   return adjusted.toHex().toUpperCase();

@@ -3,6 +3,12 @@ export const DEALER_ROLES = ['sales', 'used_sales', 'manager'];
 const STAFF_ROLES = [...DEALER_ROLES, 'director'];
 const MANAGEMENT_ROLES = ['manager', 'director'];
 
+export const ROLES_BY_LEVEL = {
+  national: ['director', 'admin'],
+  region: ['director'],
+  dealer: DEALER_ROLES,
+};
+
 // A permission says what a role may do. Row-level security decides which records it applies to.
 const ROLES_BY_PERMISSION = {
   useApp: USER_ROLES,

@@ -33,8 +33,4 @@ export default async function registerAuthRoutes(server, { config, database }) {
       return reply.code(204).send();
     },
   );
-
-  server.get('/me', { config: { permission: 'useApp' } }, (request) =>
-    request.runUserTransaction((transaction, user) => getProfile(transaction, user.id, config)),
-  );
 }

@@ -1,6 +1,6 @@
 import argon2 from 'argon2';
 import once from 'lodash/once.js';
-import { UnauthenticatedError } from '../../http/errors.js';
+import { FieldError, UnauthenticatedError } from '../../http/errors.js';
 import { clearAttempts, countAttempt } from './attemptLimit.js';
 import { generateToken } from './tokens.js';
 
@@ -8,6 +8,8 @@ export const hashPassword = (password) => argon2.hash(password);
 
 // Verified when no account matches, so that response time does not reveal which accounts exist.
 const getDummyPasswordHash = once(() => hashPassword(generateToken()));
+
+const buildSignInAttemptKey = (email) => `sign-in:${email}`;
 
 const findActiveAccount = (database, email) =>
   database
@@ -20,7 +22,7 @@ const findActiveAccount = (database, email) =>
 
 /** Returns the id of the active user with these credentials. Answers 401 or 429 otherwise. */
 export async function verifyCredentials(database, { email, password }) {
-  const attemptKey = `sign-in:${email}`;
+  const attemptKey = buildSignInAttemptKey(email);
   await countAttempt(database, attemptKey);
 
   const account = await findActiveAccount(database, email);
@@ -31,4 +33,50 @@ export async function verifyCredentials(database, { email, password }) {
 
   await clearAttempts(database, attemptKey);
   return account.id;
+}
+
+/** Answers 422 on current_password, or 429, unless `password` is that of `userId`. */
+export async function assertCurrentPassword(database, userId, password) {
+  const attemptKey = `change-password:${userId}`;
+  await countAttempt(database, attemptKey);
+
+  const { password_hash: passwordHash } = await database
+    .selectFrom('user_passwords')
+    .select('password_hash')
+    .where('user_id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (!(await argon2.verify(passwordHash, password))) {
+    throw new FieldError({ current_password: 'incorrect_password' });
+  }
+
+  await clearAttempts(database, attemptKey);
+}
+
+/**
+ * Stores a new password, lifts the sign-in limit, and revokes every password link and every
+ * session of the user other than `keptSessionId`.
+ */
+export async function replacePassword(transaction, { userId, password, keptSessionId = null }) {
+  const passwordHash = await hashPassword(password);
+  await transaction
+    .insertInto('user_passwords')
+    .values({ user_id: userId, password_hash: passwordHash })
+    .onConflict((conflict) =>
+      conflict.column('user_id').doUpdateSet({ password_hash: passwordHash }),
+    )
+    .execute();
+
+  await transaction.deleteFrom('password_links').where('user_id', '=', userId).execute();
+  await transaction
+    .deleteFrom('sessions')
+    .where('user_id', '=', userId)
+    .where('id', 'is distinct from', keptSessionId)
+    .execute();
+
+  const { email } = await transaction
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  await clearAttempts(transaction, buildSignInAttemptKey(email));
 }

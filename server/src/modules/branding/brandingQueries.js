@@ -44,3 +44,6 @@ export const findLogo = (transaction, logoId) =>
     .select(['content_type', 'content'])
     .where('id', '=', logoId)
     .executeTakeFirst();
+
+export const insertLogo = (transaction, logo) =>
+  transaction.insertInto('logos').values(logo).returning('id').executeTakeFirstOrThrow();

@@ -75,11 +75,9 @@ export const updateUsedCarSchema = editableFieldsSchema
   .partial()
   .extend({ previous_values: previousValuesField });
 
-export const appraisalSchema = tradeInSchema
-  .pick({ trade_in_offer: true })
-  .extend({ appraisal: amountField });
-
 export const tradeInOfferSchema = tradeInSchema.pick({ trade_in_offer: true });
+
+export const appraisalSchema = z.object({ appraisal: amountField, ...tradeInOfferSchema.shape });
 
 export const askingSchema = z.object({ asking: amountField });
 

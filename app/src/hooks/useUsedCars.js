@@ -1,0 +1,91 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
+import { useState } from 'react';
+import { useApi } from '../contexts/AuthContext';
+import { CURSOR_PAGING } from '../services/api/paging';
+import {
+  createUsedCar,
+  fetchUsedCar,
+  fetchUsedCars,
+  releaseUsedCar,
+  reserveUsedCar,
+  restockUsedCar,
+  updateUsedCar,
+} from '../services/api/usedCarApi';
+import { useDebouncedSearch } from './useDebouncedSearch';
+
+const getDetailKey = (id) => ['used-cars', 'detail', id];
+
+/** The stored car that a save clashed with, if `error` reports a duplicate VIN. */
+export const getDuplicateCar = (error) =>
+  error?.code === 'duplicate_vin' ? error.details.record : undefined;
+
+/** `filters` is `{ search_text, status, sort }`. */
+export function useUsedCarList(filters) {
+  const api = useApi();
+  const params = { ...filters, search_text: useDebouncedSearch(filters.search_text) };
+  return useInfiniteQuery({
+    ...CURSOR_PAGING,
+    queryKey: ['used-cars', 'list', params],
+    queryFn: ({ pageParam }) => fetchUsedCars(api, { ...params, cursor: pageParam }),
+    placeholderData: keepPreviousData,
+    meta: { isPersisted: !params.search_text },
+  });
+}
+
+export function useUsedCar(id) {
+  const api = useApi();
+  return useQuery({
+    queryKey: getDetailKey(id),
+    queryFn: () => fetchUsedCar(api, id),
+    enabled: Boolean(id),
+    meta: { isPersisted: true },
+  });
+}
+
+/** Every write answers with the car, which its detail shows without waiting for a refetch. */
+function useUsedCarMutation(sendRequest) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (variables) => sendRequest(api, variables),
+    onSuccess: (car) => queryClient.setQueryData(getDetailKey(car.id), car),
+  });
+}
+
+export const useCreateUsedCar = () => useUsedCarMutation(createUsedCar);
+
+export const useRestockUsedCar = () =>
+  useUsedCarMutation((api, { id, ...values }) => restockUsedCar(api, id, values));
+
+export const useUpdateUsedCar = (id) =>
+  useUsedCarMutation((api, changes) => updateUsedCar(api, id, changes));
+
+export const useReserveUsedCar = (id) =>
+  useUsedCarMutation((api, prospectId) => reserveUsedCar(api, id, prospectId));
+
+export const useReleaseUsedCar = (id) => useUsedCarMutation((api) => releaseUsedCar(api, id));
+
+/**
+ * `saveEdits(values)` saves a form that opened on `car`, and sends only the changed fields.
+ * If a colleague has changed one of them, it fails once, and saving again overwrites their value.
+ */
+export function useSaveUsedCarEdits(car) {
+  const [initialCar] = useState(car);
+  const { mutateAsync, error } = useUpdateUsedCar(car.id);
+  const knownCar = error?.code === 'edit_conflict' ? error.details.record : initialCar;
+
+  const saveEdits = (values) => {
+    const changes = pickBy(values, (value, field) => value !== initialCar[field]);
+    return mutateAsync({ ...changes, previous_values: pick(knownCar, Object.keys(changes)) });
+  };
+
+  return { saveEdits, duplicateCar: getDuplicateCar(error) };
+}

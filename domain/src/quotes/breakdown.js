@@ -10,7 +10,12 @@ const ADJUSTMENTS = [
   { kind: 'trade_in_finance_owed', isDeduction: false },
 ];
 
-export const ADJUSTMENT_FIELDS = ADJUSTMENTS.map(({ kind }) => kind);
+const ZERO_AMOUNT_NOTE_BY_KIND = {
+  trim: 'included',
+  colour: 'included',
+  extra: 'included',
+  trade_in_allowance: 'not_valued',
+};
 
 /** Lists the rows above the total. The discount is the remainder, so they add up to the cent. */
 export function listPriceRows({ lines, total, campaign_id, campaign_name }) {
@@ -56,3 +61,7 @@ export function getBalanceRow(quote) {
 /** "€850.00", or "− €500.00" for a deduction. */
 export const formatRowAmount = ({ amount, isDeduction }, { formatMoney }) =>
   isDeduction && Number(amount) > 0 ? `− ${formatMoney(amount)}` : formatMoney(amount);
+
+/** Returns "included" or "not_valued" when those words replace a row's zero amount. */
+export const getAmountNote = ({ kind, amount }) =>
+  Number(amount) === 0 ? ZERO_AMOUNT_NOTE_BY_KIND[kind] : undefined;

@@ -38,7 +38,10 @@ export default async function registerQuoteRoutes(server, { config }) {
       const brandedQuote = await request.runUserTransaction((transaction) =>
         getBrandedQuote(transaction, request.params.id),
       );
-      const pdf = await renderQuotePdf(brandedQuote, config.market);
+      const pdf = await renderQuotePdf(brandedQuote, {
+        market: config.market,
+        logger: request.log,
+      });
       return reply
         .type('application/pdf')
         .header('content-disposition', `attachment; filename="${brandedQuote.quote.reference}.pdf"`)

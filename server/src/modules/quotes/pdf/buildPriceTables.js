@@ -1,6 +1,7 @@
 import { deriveAccentColours } from '@showlane/domain/accounts/branding';
 import {
   formatRowAmount,
+  getAmountNote,
   getBalanceRow,
   listAdjustmentRows,
   listPriceRows,
@@ -21,6 +22,8 @@ const LABEL_BY_KIND = {
   refund: 'Due to you',
 };
 
+const TEXT_BY_AMOUNT_NOTE = { included: 'Included', not_valued: 'To be valued' };
+
 function getRowLabel({ kind, name }, { quote, formatters }) {
   if (kind === 'trim') return `${name} trim`;
   if (kind === 'campaign') return `${name}, ${formatters.formatPercent(quote.discount_pct)}`;
@@ -29,7 +32,7 @@ function getRowLabel({ kind, name }, { quote, formatters }) {
 
 function buildCells(row, input) {
   const color = row.isDeduction ? PDF_COLOURS.success : PDF_COLOURS.text;
-  const amount = formatRowAmount(row, input.formatters);
+  const amount = TEXT_BY_AMOUNT_NOTE[getAmountNote(row)] ?? formatRowAmount(row, input.formatters);
   return [
     { text: getRowLabel(row, input), color, bold: row.kind === 'total' },
     { text: amount, color, bold: true, alignment: 'right', noWrap: true },

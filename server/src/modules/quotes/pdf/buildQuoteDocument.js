@@ -68,7 +68,7 @@ const buildParties = ({ quote: { prospect, salesperson, dealer }, formatters }) 
     ]),
     buildParty('Your salesperson', salesperson?.name || 'The sales team', [salesperson?.email]),
     buildParty('Your dealer', dealer.name, [
-      dealer.postal_address?.replace(/,?\s*\n\s*/g, ', '),
+      dealer.postal_address,
       dealer.phone && formatters.formatPhone(dealer.phone),
     ]),
   ],

@@ -15,8 +15,8 @@ export const PDF_COLOURS = {
 
 /** In order of preference. The first that fits the quote on one page is used. */
 export const PDF_LAYOUTS = [
-  { pictureWidth: 380, fontSize: 10, rowPadding: 4, lineColumnCount: 1 },
-  { pictureWidth: 280, fontSize: 9.5, rowPadding: 3, lineColumnCount: 1 },
+  { pictureWidth: 420, fontSize: 10.5, rowPadding: 5, lineColumnCount: 1 },
+  { pictureWidth: 320, fontSize: 9.5, rowPadding: 3, lineColumnCount: 1 },
   { pictureWidth: 240, fontSize: 8.5, rowPadding: 2, lineColumnCount: 2 },
   { pictureWidth: 140, fontSize: 6.5, rowPadding: 1, lineColumnCount: 3 },
 ];

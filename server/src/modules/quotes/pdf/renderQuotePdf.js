@@ -24,8 +24,7 @@ async function renderDocument(definition) {
   return { content, pageCount };
 }
 
-/** Renders `{ quote, branding, logo }` on A4. The same input always gives the same bytes. */
-export async function renderQuotePdf(brandedQuote, market) {
+async function renderOnOnePage(brandedQuote, market) {
   const formatters = createFormatters(market, brandedQuote.quote.dealer.time_zone);
   let pdf;
   for (const layout of PDF_LAYOUTS) {
@@ -33,4 +32,16 @@ export async function renderQuotePdf(brandedQuote, market) {
     if (pdf.pageCount === 1) break;
   }
   return pdf.content;
+}
+
+/** Renders `{ quote, branding, logo }` on A4. The same input always gives the same bytes. */
+export async function renderQuotePdf(brandedQuote, { market, logger }) {
+  try {
+    return await renderOnOnePage(brandedQuote, market);
+  } catch (error) {
+    // A logo that pdfkit cannot decode must not stop a whole network from sending quotes.
+    if (!brandedQuote.logo) throw error;
+    logger.warn(`Rendering failed with logo_id ${brandedQuote.branding.logo_id}; omitting it`);
+    return renderOnOnePage({ ...brandedQuote, logo: undefined }, market);
+  }
 }

@@ -1,0 +1,27 @@
+import { calculateChange, getMetricUnit, isLowerBetter } from '@showlane/domain/reports/metrics';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Badge } from '../common/Badge';
+
+/** "+8%" or "−3 pts", green when that is an improvement. Hidden with nothing to compare. */
+export const ChangeBadge = ({ metric, value, previousValue }) => {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const change = calculateChange(metric, value, previousValue);
+  if (change === null) return null;
+
+  const size = Math.abs(change);
+  const label =
+    getMetricUnit(metric) === 'rate'
+      ? t('metricUnits.points', { count: size })
+      : formatPercent(size);
+  if (change === 0) return <Badge label={label} />;
+
+  const isImprovement = isLowerBetter(metric) ? change < 0 : change > 0;
+  return (
+    <Badge
+      label={`${change > 0 ? '+' : '−'}${label}`}
+      tone={isImprovement ? 'success' : 'danger'}
+    />
+  );
+};

@@ -19,6 +19,11 @@ CREATE TABLE sales (
 
 CREATE INDEX ON sales (prospect_id);
 CREATE UNIQUE INDEX sales_one_per_prospect ON sales (prospect_id) WHERE voided_at IS NULL;
+CREATE INDEX ON sales (owner_id, sold_at, id) WHERE voided_at IS NULL;
+CREATE INDEX ON sales (sold_at, id) WHERE voided_at IS NULL;
+CREATE INDEX sales_awaiting_registration ON sales (dealer_id, sold_at, id)
+  WHERE voided_at IS NULL AND registered_at IS NULL;
 
 CALL create_customer_record_policies('sales');
-GRANT INSERT, UPDATE ON sales TO showlane_user, showlane_dealer;
+GRANT INSERT, UPDATE (registered_at) ON sales TO showlane_user, showlane_dealer;
+GRANT UPDATE (amount, sold_at, voided_at) ON sales TO showlane_dealer;

@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+import { assertPermission } from '../../http/assertPermission.js';
+import { FieldError, ForbiddenError } from '../../http/errors.js';
+import { assertNotLastAdministrator } from '../administration/lastAdministrator.js';
+import { countOwnedProspects } from '../administration/successorService.js';
+import { getProspect } from '../prospects/prospectQueries.js';
+import { getDeletionRequest } from './deletionRequestQueries.js';
+import { listSuccessors } from './erasureService.js';
+import { listNetworkRelatedRecords } from './relatedRecordQueries.js';
+
+async function assertMayRequestDeletion(transaction, user, input) {
+  if (input.subject_kind === 'prospect') {
+    assertPermission(user, 'readProspects');
+    await getProspect(transaction, input.subject_id);
+    return;
+  }
+  if (input.subject_id !== user.id) {
+    throw new ForbiddenError('subject_id must be the current user when subject_kind is user');
+  }
+  if (user.role === 'admin') await assertNotLastAdministrator(transaction, user.id);
+}
+
+// A subject has one request at most, so a repeat by anyone returns the stored one.
+async function insertRequestOnce(transaction, user, input) {
+  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${input.subject_id}, 0))`.execute(
+    transaction,
+  );
+  const storedRequest = await transaction
+    .selectFrom('deletion_requests')
+    .select('id')
+    .where('subject_kind', '=', input.subject_kind)
+    .where('subject_id', '=', input.subject_id)
+    .executeTakeFirst();
+
+  const { id } =
+    storedRequest ??
+    (await transaction
+      .insertInto('deletion_requests')
+      .values({ ...input, created_by: user.id })
+      .returning('id')
+      .executeTakeFirstOrThrow());
+  return { record: await getDeletionRequest(transaction, id), isCreated: !storedRequest };
+}
+
+/** Raises a request for a prospect that `user` can see, or for `user`'s own account. */
+export async function createDeletionRequest(transaction, user, input) {
+  await assertMayRequestDeletion(transaction, user, input);
+  return insertRequestOnce(transaction, user, input);
+}
+
+/** Raises a request for a record that an administrator confirms is the same person. */
+export async function createRelatedDeletionRequest(transaction, user, { requestId, prospectId }) {
+  const relatedRecords = await listNetworkRelatedRecords(transaction, requestId);
+  if (!relatedRecords.some(({ id }) => id === prospectId)) {
+    throw new FieldError({ prospect_id: 'unknown_record' });
+  }
+  return insertRequestOnce(transaction, user, { subject_kind: 'prospect', subject_id: prospectId });
+}
+
+/** Returns a request with what an administrator has to decide before processing it. */
+export async function getDeletionRequestReview(transaction, id) {
+  const request = await getDeletionRequest(transaction, id);
+  if (request.subject_kind === 'prospect') {
+    return { ...request, related_records: await listNetworkRelatedRecords(transaction, id) };
+  }
+  const counts = await countOwnedProspects(transaction, request.subject_id);
+  return {
+    ...request,
+    open_prospect_count: counts.open_prospect_count,
+    successors: await listSuccessors(transaction, request.subject_id),
+  };
+}

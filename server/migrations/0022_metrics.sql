@@ -59,6 +59,12 @@ CREATE INDEX prospects_open_metrics ON prospects (dealer_id)
   INCLUDE (id, owner_id)
   WHERE closed_at IS NULL AND erased_at IS NULL;
 
+CREATE INDEX activities_open_metrics ON activities (dealer_id, prospect_id)
+  WHERE done_at IS NULL AND cancelled_at IS NULL;
+
+CREATE INDEX bookings_open_metrics ON bookings (dealer_id, prospect_id)
+  WHERE kind = 'test_drive' AND state IN ('booked', 'out');
+
 CREATE VIEW metric_sales WITH (security_invoker) AS
 SELECT
   dealer_id, user_id, sold_at AS occurred_at, prospect_id, model_id,
@@ -125,7 +131,7 @@ CREATE INDEX activities_done_metrics ON activities (dealer_id, done_at)
   WHERE done_at IS NOT NULL;
 
 -- A follow-up is an activity that was planned, not logged as already done. It is on time until the
--- end of its due day, so an open one counts only once that day is over.
+-- end of its due day, and missed if it was still open then, even if it was cancelled later.
 CREATE VIEW metric_follow_ups WITH (security_invoker) AS
 SELECT
   dealer_id, user_id, due_at AS occurred_at, prospect_id,
@@ -133,15 +139,16 @@ SELECT
   (date_trunc('day', done_at, time_zone) <= due_at IS TRUE)::integer AS on_time_count
 FROM activities
 JOIN organisations ON organisations.id = activities.dealer_id
-WHERE cancelled_at IS NULL
-  AND (done_at > activities.created_at OR (done_at IS NULL AND due_at < date_trunc('day', now(), time_zone)));
+WHERE done_at > activities.created_at
+  OR (done_at IS NULL AND due_at < date_trunc('day', coalesce(cancelled_at, now()), time_zone));
 
 CREATE INDEX activities_follow_up_metrics ON activities (dealer_id, due_at)
-  INCLUDE (user_id, created_at, done_at)
-  WHERE cancelled_at IS NULL AND (done_at > created_at OR done_at IS NULL);
+  INCLUDE (user_id, created_at, done_at, cancelled_at)
+  WHERE done_at > created_at OR done_at IS NULL;
 
 -- The dealers at or below root_id, each with the instants that bound the period in its own time
--- zone. last_date is included; ends_at is exclusive.
+-- zone. last_date is included; ends_at is exclusive. OFFSET 0 hands the bounds over as plain
+-- values: AT TIME ZONE is not leakproof, so under a policy it could not be an index condition.
 CREATE FUNCTION list_dealer_periods(root_id uuid, first_date date, last_date date)
 RETURNS TABLE (dealer_id uuid, region_id uuid, starts_at timestamptz, ends_at timestamptz)
 LANGUAGE sql STABLE AS $$
@@ -151,6 +158,7 @@ LANGUAGE sql STABLE AS $$
     (last_date + 1)::timestamp AT TIME ZONE time_zone
   FROM organisations
   WHERE level = 'dealer' AND id IN (SELECT id FROM list_organisation_descendants(root_id))
+  OFFSET 0
 $$;
 
 GRANT SELECT ON

@@ -25,7 +25,7 @@ const METRIC_HEADINGS = {
   lost_count: 'Lost sales',
   first_contact_minutes: 'Time to first contact (minutes)',
   follow_up_rate: 'Follow-ups on time (%)',
-  next_step_rate: 'Prospects with a next step (%)',
+  next_step_rate: 'Next step planned (%)',
   test_drive_rate: 'Test-drive rate (%)',
   conversion_rate: 'Conversion (%)',
 };

@@ -22,9 +22,13 @@ async function listSalesBySource(transaction, scope) {
   return groups.map((group) => ({ source: group.key, sales_count: group.won_count }));
 }
 
-export const getKpiDashboard = async (transaction, scope) => ({
-  ...(await getDrillDown(transaction, scope, KPI_METRICS)),
+const getCurrentFigures = (transaction, scope) => getDrillDown(transaction, scope, KPI_METRICS);
+
+const getPreviousFigures = async (transaction, scope) => ({
   previous: await getPreviousTotals(transaction, scope, KPI_METRICS),
+});
+
+const getSalesCharts = async (transaction, scope) => ({
   months: await listPeriodTotals(transaction, {
     filters: scope.filters,
     periods: listTrendMonths(scope.period, scope.today),
@@ -32,8 +36,19 @@ export const getKpiDashboard = async (transaction, scope) => ({
   }),
   models: await listSalesByModel(transaction, scope),
   sources: await listSalesBySource(transaction, scope),
+});
+
+const getFunnel = async (transaction, scope) => ({
   funnel: buildFunnel(await listBreakdown(transaction, scope, 'prospect_count', 'furthest_status')),
 });
+
+/** The dashboard's independent parts, slowest first. Their results merge into one response. */
+export const KPI_DASHBOARD_PARTS = [
+  getCurrentFigures,
+  getPreviousFigures,
+  getSalesCharts,
+  getFunnel,
+];
 
 export async function getHeadlineKpis(transaction, { filters, period, previousPeriod }) {
   const [totals, previous] = await listPeriodTotals(transaction, {

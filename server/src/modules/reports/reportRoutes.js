@@ -6,7 +6,7 @@ import { getCustomReport, getFilterOptions } from './customReportService.js';
 import { getLostSalesReport } from './getLostSalesReport.js';
 import { getProcessQualityReport } from './getProcessQualityReport.js';
 import { getTeamReport } from './getTeamReport.js';
-import { getHeadlineKpis, getKpiDashboard } from './kpiService.js';
+import { getHeadlineKpis, KPI_DASHBOARD_PARTS } from './kpiService.js';
 import { resolveReportScope } from './reportScope.js';
 
 const config = { permission: 'readReports' };
@@ -21,12 +21,19 @@ export default async function registerReportRoutes(server, dependencies) {
       getReport(transaction, await resolveReportScope(transaction, user, request.query)),
     );
 
+  // The parts run side by side, as far as the concurrency limit allows.
+  async function runKpiDashboard(request, reply) {
+    const handlers = KPI_DASHBOARD_PARTS.map(createScopedHandler);
+    const parts = await Promise.all(handlers.map((runPart) => runPart(request, reply)));
+    return Object.assign({}, ...parts);
+  }
+
   const runCustomReport = (request, reply) =>
     runReport(request, reply, (transaction, user) =>
       getCustomReport(transaction, user, request.body),
     );
 
-  server.get('/reports/kpis', scopedOptions, createScopedHandler(getKpiDashboard));
+  server.get('/reports/kpis', scopedOptions, runKpiDashboard);
   server.get('/reports/headline', scopedOptions, createScopedHandler(getHeadlineKpis));
   server.get('/reports/team', scopedOptions, createScopedHandler(getTeamReport));
   server.get('/reports/lost-sales', scopedOptions, createScopedHandler(getLostSalesReport));

@@ -23,6 +23,7 @@ CREATE TABLE activities (
 );
 
 CREATE INDEX ON activities (prospect_id, due_at);
+CREATE INDEX ON activities (owner_id, due_at, id);
 CREATE INDEX ON activities (owner_id, due_at) WHERE done_at IS NULL AND cancelled_at IS NULL;
 CREATE INDEX ON activities (dealer_id, due_at) WHERE done_at IS NULL AND cancelled_at IS NULL;
 

@@ -5,8 +5,8 @@ import {
 } from '@showlane/domain/prospects/prospectSchemas';
 import { idParamsSchema } from '@showlane/domain/validation/fields';
 import { sendCreateResult } from '../../http/sendCreateResult.js';
+import { getProspectDetail } from './getProspectDetail.js';
 import { listProspects } from './prospectListQueries.js';
-import { getProspect } from './prospectQueries.js';
 import { createProspect, editProspect } from './prospectService.js';
 
 export default async function registerProspectRoutes(server, { config }) {
@@ -39,7 +39,9 @@ export default async function registerProspectRoutes(server, { config }) {
     '/prospects/:id',
     { config: { permission: 'readProspects' }, schema: { params: idParamsSchema } },
     (request) =>
-      request.runUserTransaction((transaction) => getProspect(transaction, request.params.id)),
+      request.runUserTransaction((transaction, user) =>
+        getProspectDetail(transaction, user, request.params.id),
+      ),
   );
 
   server.patch(

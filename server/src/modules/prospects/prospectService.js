@@ -1,5 +1,5 @@
 import { findConsentErrors } from '@showlane/domain/prospects/consent';
-import { buildProspectSearchText } from '@showlane/domain/prospects/prospectSearchText';
+import { deriveProspectColumns } from '@showlane/domain/prospects/deriveProspectColumns';
 import { advanceStatus, isOpenStatus } from '@showlane/domain/prospects/prospectStatus';
 import isEmpty from 'lodash/isEmpty.js';
 import { createRecordOnce } from '../../database/createRecordOnce.js';
@@ -51,7 +51,7 @@ export async function createProspect(transaction, user, input) {
         owner_id: ownerId,
         first_owner_id: ownerId,
         created_by: user.id,
-        search_text: buildProspectSearchText(input),
+        ...deriveProspectColumns(input),
       });
     },
   );
@@ -68,7 +68,7 @@ export async function editProspect(transaction, id, { previous_values, ...change
 
   await updateProspect(transaction, id, {
     ...changes,
-    search_text: buildProspectSearchText(editedProspect),
+    ...deriveProspectColumns(editedProspect),
   });
   return getProspect(transaction, id);
 }

@@ -1,0 +1,69 @@
+import { hasPermission } from '@showlane/domain/accounts/permissions';
+import { addDaysToDate, getCurrentDate, getDayBounds } from '@showlane/domain/common/dates';
+import { OPEN_STATUSES } from '@showlane/domain/prospects/prospectStatus';
+import { listAgenda, selectOwnAgendaItems } from '../agenda/agendaQueries.js';
+
+const MAX_OVERDUE_COUNT = 50;
+const MAX_PROSPECT_COUNT = 20;
+
+// The coming days are included, so that a cached Today is still right after days offline.
+const UPCOMING_DAY_COUNT = 6;
+
+async function listOverdueActivities(transaction, user, currentDate) {
+  const rows = await selectOwnAgendaItems(transaction, user)
+    .select(({ fn }) => fn.countAll().over().as('total_count'))
+    .where('is_open', '=', true)
+    .where('type', '<>', 'test_drive')
+    .where('due_at', '<', getDayBounds(currentDate, user.time_zone).start)
+    .orderBy('due_at', 'desc')
+    .limit(MAX_OVERDUE_COUNT)
+    .execute();
+
+  return {
+    items: rows.map(({ total_count, ...item }) => item),
+    omittedCount: (rows[0]?.total_count ?? 0) - rows.length,
+  };
+}
+
+const listOpenProspects = (transaction, user) =>
+  transaction
+    .selectFrom('prospects')
+    .select(['id', 'name', 'phone', 'email', 'source', 'status', 'created_at', 'last_contacted_at'])
+    .select(({ selectFrom }) =>
+      selectFrom('planned_steps')
+        .select(({ fn }) => fn.min('due_at').as('due_at'))
+        .whereRef('planned_steps.prospect_id', '=', 'prospects.id')
+        .as('next_step_at'),
+    )
+    .where('owner_id', '=', user.id)
+    .where('status', 'in', OPEN_STATUSES)
+    .where('duplicate_of_id', 'is', null)
+    .where('erased_at', 'is', null)
+    .orderBy('created_at', 'desc')
+    .execute();
+
+export async function getSalesToday(transaction, user) {
+  if (!hasPermission(user, 'writeProspects')) return {};
+
+  const currentDate = getCurrentDate(user.time_zone);
+  const overdue = await listOverdueActivities(transaction, user, currentDate);
+  const upcomingItems = await listAgenda(transaction, user, {
+    from: currentDate,
+    to: addDaysToDate(currentDate, UPCOMING_DAY_COUNT),
+  });
+
+  const openProspects = await listOpenProspects(transaction, user);
+  const uncontactedLeads = openProspects.filter(({ status }) => status === 'new');
+  const prospectsWithoutNextStep = openProspects.filter(
+    (prospect) => prospect.status !== 'new' && !prospect.next_step_at,
+  );
+
+  return {
+    open_count: openProspects.length,
+    agenda_items: [...overdue.items, ...upcomingItems],
+    omitted_overdue_count: overdue.omittedCount,
+    uncontacted_leads: uncontactedLeads.slice(0, MAX_PROSPECT_COUNT),
+    uncontacted_count: uncontactedLeads.length,
+    prospects_without_next_step: prospectsWithoutNextStep.slice(0, MAX_PROSPECT_COUNT),
+  };
+}

@@ -1,8 +1,8 @@
 import noop from 'lodash/noop';
 import { postSignOut } from './api/authApi';
 import { authenticateApiClient } from './api/authenticateApiClient';
-import { createJsonStorage } from './storage/createJsonStorage';
 import { openQueryCache } from './storage/openQueryCache';
+import { startSync } from './sync/startSync';
 
 /**
  * Builds all that belongs to one signed-in user. Nothing in it is shared with the next user of the
@@ -27,11 +27,14 @@ export async function openSession({
     onSessionEnded: () => isOpen && onEnded(closeSession),
   });
 
-  const drafts = createJsonStorage(services.storage, `users.${user.id}.drafts.`);
   const { queryClient, eraseCache } = await openQueryCache(services, user.id);
+  const sync = await startSync({ services, api, queryClient, user });
 
   async function closeSession() {
     isOpen = false;
+    await sync.calendarSync.stopSync();
+    await sync.outbox.flushBriefly();
+    sync.outbox.stopSending();
     await credentialStore.clearCredentials();
     await eraseCache();
     await services.fileSharing.removeSharedFiles().catch(services.crashReporter.reportError);
@@ -39,5 +42,5 @@ export async function openSession({
     postSignOut(publicApi, getTokens().refresh_token).catch(noop);
   }
 
-  return { api, queryClient, drafts, closeSession };
+  return { api, queryClient, ...sync, closeSession };
 }

@@ -1,31 +1,19 @@
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
-
-function getFallbackCode(axiosError) {
-  if (axiosError.code === 'ERR_CANCELED') return 'cancelled';
-  if (TIMEOUT_CODES.includes(axiosError.code)) return 'timeout';
-  return axiosError.response ? 'service_unavailable' : 'network_error';
-}
+const TEMPORARY_CODES = ['network_error', 'timeout', 'service_unavailable'];
 
 /** A failed request. `status` is undefined when no answer arrived. */
 export class ApiError extends Error {
-  constructor(axiosError) {
-    const { code, message, field_errors: fieldErrors, ...details } = parseErrorBody(axiosError);
-    const errorCode = code ?? getFallbackCode(axiosError);
-    super(`API request failed with code ${errorCode}`);
-    this.status = axiosError.response?.status;
-    this.code = errorCode;
-    this.fieldErrors = fieldErrors ?? {};
+  constructor({ status, code, fieldErrors = {}, details = {} }) {
+    super(`API request failed with code ${code}`);
+    this.status = status;
+    this.code = code;
+    this.fieldErrors = fieldErrors;
     this.details = details;
   }
 
   /** Whether the same request may succeed later. */
   get isTemporary() {
-    return (
-      !this.status ||
-      this.status === 429 ||
-      this.status >= 500 ||
-      this.code === 'service_unavailable'
-    );
+    return TEMPORARY_CODES.includes(this.code) || this.status === 429 || this.status >= 500;
   }
 
   /** Whether the record no longer exists, or is no longer this user's to see. */
@@ -34,7 +22,17 @@ export class ApiError extends Error {
   }
 }
 
-// A proxy's error page is text, not our JSON.
-function parseErrorBody({ response }) {
-  return typeof response?.data === 'object' ? { ...response.data } : {};
+function getFallbackCode(axiosError) {
+  if (axiosError.code === 'ERR_CANCELED') return 'cancelled';
+  if (TIMEOUT_CODES.includes(axiosError.code)) return 'timeout';
+  return axiosError.response ? 'service_unavailable' : 'network_error';
+}
+
+export function convertAxiosError(axiosError) {
+  const { status, data } = axiosError.response ?? {};
+  // An answer with no code is not ours: a proxy's error page, or a Wi-Fi sign-in page.
+  if (!data?.code) return new ApiError({ status, code: getFallbackCode(axiosError) });
+
+  const { code, message, field_errors: fieldErrors, ...details } = data;
+  return new ApiError({ status, code, fieldErrors, details });
 }

@@ -1,5 +1,5 @@
 import { create as createAxios } from 'axios';
-import { ApiError } from './ApiError';
+import { convertAxiosError } from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -14,7 +14,7 @@ export function createApiClient({ config, onError }) {
   api.interceptors.response.use(
     (response) => response.data,
     (axiosError) => {
-      const error = new ApiError(axiosError);
+      const error = convertAxiosError(axiosError);
       onError(error);
       // Not enumerable, so that a crash report never includes the request's body or token.
       Object.defineProperty(error, 'requestConfig', { value: axiosError.config });

@@ -3,12 +3,17 @@ import { createSeedClock } from './createSeedClock.js';
 import { buildHistories } from './histories/buildHistories.js';
 import { resetRandomSequence } from './random.js';
 import { seedActivities } from './seedActivities.js';
+import { seedCampaigns } from './seedCampaigns.js';
+import { seedDeletionRequests } from './seedDeletionRequests.js';
 import { seedFleet } from './seedFleet.js';
+import { seedManagement } from './seedManagement.js';
+import { seedNews } from './seedNews.js';
 import { seedDealerDetails, seedNationalOrganisation } from './seedOrganisations.js';
 import { seedProspects } from './seedProspects.js';
 import { seedQuotes } from './seedQuotes.js';
 import { seedReferenceData } from './seedReferenceData.js';
 import { seedSales } from './seedSales.js';
+import { seedSavedReports } from './seedSavedReports.js';
 import { seedUsedCars } from './seedUsedCars.js';
 import { seedUsers } from './seedUsers.js';
 
@@ -30,6 +35,11 @@ export async function seedDatabase(database, now = new Date()) {
     context.usedCars = await seedUsedCars(context);
     await seedSales(context);
     await seedFleet(context);
+    await seedNews(context);
+    await seedCampaigns(context);
+    await seedManagement(context);
+    await seedSavedReports(context);
+    await seedDeletionRequests(context);
   });
   // Without statistics, the first requests are planned as if the tables were empty.
   await sql`ANALYZE`.execute(database);

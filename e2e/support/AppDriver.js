@@ -63,6 +63,13 @@ export class AppDriver {
     await this.pressButton(new RegExp(`^${title}`));
   }
 
+  async openProspect(name) {
+    await this.openTab('Prospects');
+    await this.fillField('Name, phone or e-mail', name);
+    await this.pressButton(new RegExp(`^${name}`));
+    await expect(this.getText('Timeline')).toBeVisible();
+  }
+
   fillField(label, text) {
     return this.getField(label).fill(text);
   }

@@ -7,8 +7,8 @@ import { ApiError } from '../services/api/ApiError';
 import { describeError } from '../utils/describeError';
 
 /**
- * react-hook-form with the app's conventions. Returns its methods, `submitForm` and
- * `hasUnsavedChanges`.
+ * react-hook-form with the app's conventions. Returns its methods, `submitForm`, `isSaved`,
+ * `hasUnsavedChanges`, and `markSaved` for an action that ends the form in another way.
  *
  * @param options.schema The domain schema that the server also uses.
  * @param options.onSubmit Saves the parsed values. If it throws, field errors show under their
@@ -32,6 +32,8 @@ export function useAppForm({
     if (completedSave) notifySaved(completedSave.result);
   }, [completedSave]);
 
+  const markSaved = (result) => setCompletedSave({ result });
+
   function showSaveError(error) {
     if (!(error instanceof ApiError)) crashReporter.reportError(error);
     const fieldErrors = Object.entries(error.fieldErrors ?? {}).filter(([name]) =>
@@ -47,7 +49,7 @@ export function useAppForm({
     try {
       const result = await onSubmit(values);
       haptics.signalSuccess();
-      setCompletedSave({ result });
+      markSaved(result);
     } catch (error) {
       showSaveError(error);
     }
@@ -61,5 +63,12 @@ export function useAppForm({
     isSubmittingRef.current = false;
   }
 
-  return { ...form, submitForm, hasUnsavedChanges: form.formState.isDirty && !completedSave };
+  const isSaved = Boolean(completedSave);
+  return {
+    ...form,
+    submitForm,
+    markSaved,
+    isSaved,
+    hasUnsavedChanges: form.formState.isDirty && !isSaved,
+  };
 }

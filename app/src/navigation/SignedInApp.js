@@ -8,6 +8,8 @@ import { useEffect, useState } from 'react';
 import { Portal } from 'react-native-paper';
 import { useSession } from '../contexts/AuthContext';
 import { ConfirmProvider } from '../contexts/ConfirmContext';
+import { EditConflictPrompt } from '../screens/outbox/EditConflictPrompt';
+import { BackgroundSync } from './BackgroundSync';
 import { NAVIGATION_THEME } from './navigationTheme';
 import { SignedInNavigator } from './SignedInNavigator';
 
@@ -34,6 +36,8 @@ export const SignedInApp = ({ linkedRoute, onLinkOpened }) => {
           >
             <SignedInNavigator />
           </NavigationContainer>
+          <BackgroundSync />
+          <EditConflictPrompt />
         </ConfirmProvider>
       </Portal.Host>
     </QueryClientProvider>

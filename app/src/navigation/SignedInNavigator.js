@@ -1,5 +1,4 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { useProfileRefresh } from '../hooks/useProfileRefresh';
 import { ALL_ROUTES } from './routes/allRoutes';
 import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
@@ -8,7 +7,6 @@ const Stack = createStackNavigator();
 
 export const SignedInNavigator = () => {
   const stackOptions = useStackOptions();
-  useProfileRefresh();
 
   return (
     <Stack.Navigator screenOptions={stackOptions}>

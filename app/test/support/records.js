@@ -72,6 +72,5 @@ export const buildToday = (values) => ({
   uncontacted_leads: [],
   uncontacted_count: 0,
   prospects_without_next_step: [],
-  without_next_step_count: 0,
   ...values,
 });

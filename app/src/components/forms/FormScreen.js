@@ -21,6 +21,7 @@ export const FormScreen = ({
   submitLabel,
   secondaryAction,
   onDiscard,
+  isNarrow = true,
   children,
   ...screenProps
 }) => {
@@ -64,7 +65,7 @@ export const FormScreen = ({
       >
         <View ref={contentRef} collapsable={false}>
           <FormScrollContext value={scrollToView}>
-            <ScreenContent isNarrow hasFooter>
+            <ScreenContent isNarrow={isNarrow} hasFooter>
               {children}
             </ScreenContent>
           </FormScrollContext>

@@ -1,0 +1,94 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { STATUS_TONES } from '../../constants/prospectAppearance';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useProspectList } from '../../hooks/useProspectList';
+import { joinDetails } from '../../utils/joinDetails';
+import { AppButton } from '../common/AppButton';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { ListRow } from '../common/ListRow';
+import { RowGroup } from '../common/RowGroup';
+import { SearchField } from '../common/SearchField';
+import { EmptyCard } from '../feedback/EmptyCard';
+import { QueryFallback } from '../feedback/QueryFallback';
+import { Sheet } from '../layout/Sheet';
+
+const ProspectSearch = ({ status, onSelect }) => {
+  const { t } = useTranslation();
+  const { formatPhone } = useFormatters();
+  const [searchText, setSearchText] = useState('');
+  const { query, prospects } = useProspectList({ status, search_text: searchText });
+  const namedProspects = prospects?.filter((prospect) => !prospect.erased_at);
+
+  return (
+    <>
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('prospects.searchPlaceholder')}
+      />
+      {!prospects && <QueryFallback query={query} />}
+      {namedProspects?.length === 0 && <EmptyCard icon={Users} message={t('prospects.noMatch')} />}
+      {namedProspects?.length > 0 && (
+        <RowGroup>
+          {namedProspects.map((prospect) => (
+            <ListRow
+              key={prospect.id}
+              title={prospect.name}
+              subtitle={joinDetails(
+                prospect.phone && formatPhone(prospect.phone),
+                prospect.model_interest_name,
+              )}
+              leading={<Avatar name={prospect.name} tone={STATUS_TONES[prospect.status]} />}
+              onPress={() => onSelect(prospect)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {query.hasNextPage && (
+        <AppText colour="secondary" align="center">
+          {t('common.searchForMore')}
+        </AppText>
+      )}
+    </>
+  );
+};
+
+/** Picks a prospect and closes. A null `status` offers closed ones too. `onCreate` adds a button for a new one. */
+export const ProspectPickerSheet = ({
+  status = 'open',
+  onSelect,
+  onCreate,
+  onClose,
+  ...sheetProps
+}) => {
+  const { t } = useTranslation();
+
+  const handleSelect = (prospect) => {
+    onClose();
+    onSelect(prospect);
+  };
+
+  const handleCreate = () => {
+    onClose();
+    onCreate();
+  };
+
+  const footer = onCreate && (
+    <AppButton
+      icon={UserPlus}
+      label={t('prospects.newProspect')}
+      variant="secondary"
+      onPress={handleCreate}
+    />
+  );
+
+  return (
+    <Sheet footer={footer} onClose={onClose} {...sheetProps}>
+      <ProspectSearch status={status} onSelect={handleSelect} />
+    </Sheet>
+  );
+};

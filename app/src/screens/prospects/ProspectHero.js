@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getCustomerName } from '../../utils/getCustomerName';
+import { joinDetails } from '../../utils/joinDetails';
+import { StatusProgress } from './StatusProgress';
+
+export const ProspectHero = ({ prospect, hasName }) => {
+  const { t } = useTranslation();
+  const { formatPhone } = useFormatters();
+  const summary = joinDetails(
+    prospect.phone && formatPhone(prospect.phone),
+    t(`prospectSources.${prospect.source}`),
+    prospect.model_interest_name &&
+      t('prospects.interestedIn', { model: prospect.model_interest_name }),
+  );
+
+  return (
+    <>
+      {hasName && (
+        <View>
+          <AppText role="heading" variant="title">
+            {getCustomerName(prospect.name)}
+          </AppText>
+          <AppText colour="secondary">{summary}</AppText>
+        </View>
+      )}
+      <StatusProgress prospect={prospect} />
+    </>
+  );
+};

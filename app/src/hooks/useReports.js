@@ -35,13 +35,13 @@ function useCancellableReport(options) {
 }
 
 /** `params` may hold `org_id`, `user_id`, `from` and `to`. A covered screen runs no report. */
-export function useReport(reportType, params = {}, { isEnabled = true } = {}) {
+export function useReport(reportType, params = {}) {
   const api = useApi();
   const isFocused = useIsFocused();
   return useCancellableReport({
     queryKey: ['reports', reportType, params],
     queryFn: ({ signal }) => fetchReport(api, reportType, { params, signal }),
-    enabled: isEnabled && isFocused,
+    enabled: isFocused,
   });
 }
 

@@ -1,0 +1,64 @@
+import { hasFigures } from '@showlane/domain/reports/metrics';
+import { PROCESS_METRICS } from '@showlane/domain/reports/metricSets';
+import Gauge from 'lucide-react-native/icons/gauge';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Grid } from '../../../components/layout/Grid';
+import { Section } from '../../../components/layout/Section';
+import { useLayout } from '../../../hooks/useLayout';
+import { useMetricFormatters } from '../../../hooks/useMetricFormatters';
+import { DrillDownScreen } from '../DrillDownScreen';
+import { useDrillDown } from '../useDrillDown';
+import { ProcessMetricRow } from './ProcessMetricRow';
+import { RaiseFlagButton } from './RaiseFlagButton';
+import { WeakestAreaCard } from './WeakestAreaCard';
+import { WeakestAreaList } from './WeakestAreaList';
+
+export const ProcessQualityScreen = () => {
+  const { t } = useTranslation();
+  const { formatPeriod } = useMetricFormatters();
+  const { isWide } = useLayout();
+  const drillDown = useDrillDown('process-quality');
+
+  const renderReport = (report) => {
+    if (!hasFigures(report.totals, PROCESS_METRICS)) {
+      return (
+        <EmptyState
+          icon={Gauge}
+          title={t('reports.emptyTitle')}
+          message={t('reports.emptyMessage')}
+        />
+      );
+    }
+    const benchmarkName = report.benchmark.name ?? formatPeriod(report.benchmark);
+    const hasRows = report.rows.length > 0;
+    return (
+      <>
+        {report.weakest && <WeakestAreaCard report={report} benchmarkName={benchmarkName} />}
+        <RaiseFlagButton subject={report.path.at(-1)} area={report.weakest?.metric} />
+        <Grid columnCount={isWide && hasRows ? 2 : 1}>
+          <Section title={t('reports.process.areas')}>
+            <RowGroup>
+              {PROCESS_METRICS.map((metric) => (
+                <ProcessMetricRow
+                  key={metric}
+                  metric={metric}
+                  report={report}
+                  benchmarkName={benchmarkName}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+          {hasRows && <WeakestAreaList report={report} onOpen={drillDown.openChild} />}
+        </Grid>
+      </>
+    );
+  };
+
+  return (
+    <DrillDownScreen title={t('reports.process.title')} drillDown={drillDown}>
+      {renderReport}
+    </DrillDownScreen>
+  );
+};

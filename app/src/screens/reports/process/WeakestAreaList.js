@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { Section } from '../../../components/layout/Section';
+import { useMetricFormatters } from '../../../hooks/useMetricFormatters';
+import { DrillDownRow } from '../DrillDownRow';
+
+/** Names the area in which each row falls furthest behind the report's subject. */
+export const WeakestAreaList = ({ report, onOpen }) => {
+  const { t } = useTranslation();
+  const { formatMetric } = useMetricFormatters();
+
+  const describeRow = ({ weakest, ...figures }) => {
+    if (!weakest) return { subtitle: t('reports.emptyTitle') };
+    if (!weakest.is_behind)
+      return { subtitle: t('reports.process.notBehind'), subtitleColour: 'success' };
+    const { metric } = weakest;
+    return {
+      subtitle: t('reports.process.rowWeakest', {
+        name: t(`metrics.${metric}`),
+        value: formatMetric(metric, figures[metric]),
+      }),
+      subtitleColour: 'warning',
+    };
+  };
+
+  return (
+    <Section title={t(`reports.rowLevels.${report.row_level}`)}>
+      <RowGroup>
+        {report.rows.map((row) => (
+          <DrillDownRow key={row.id} row={row} onOpen={onOpen} {...describeRow(row)} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+};

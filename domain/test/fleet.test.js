@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { findNextFreePeriod, suggestBookingPeriod } from '../src/fleet/bookingPeriods.js';
 import { findOverlappingBooking } from '../src/fleet/bookingRules.js';
 import { getStripOffset, getStripRange } from '../src/fleet/dayStrip.js';
 import { getBookingStatus, getOccupiedPeriod, getVehicleStatus } from '../src/fleet/fleetStatus.js';
-import { suggestBookingPeriod } from '../src/fleet/suggestBookingPeriod.js';
 
 // Dublin is at UTC on this date.
 const DATE = '2027-01-15';
@@ -149,5 +149,15 @@ describe('suggestBookingPeriod', () => {
 
   it('ignores a date that has passed', () => {
     assert.equal(suggestStart('14:02', '2027-01-02'), '2027-01-15T14:15:00.000Z');
+  });
+});
+
+describe('findNextFreePeriod', () => {
+  it('skips a gap that is too short', () => {
+    const bookings = [buildBooking(), buildBooking(buildPeriod('11:30', '12:00'))];
+
+    const { start } = findNextFreePeriod(bookings, buildPeriod('10:30', '11:30'));
+
+    assert.equal(start, '2027-01-15T12:00:00.000Z');
   });
 });

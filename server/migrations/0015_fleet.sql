@@ -60,6 +60,7 @@ CREATE INDEX ON bookings (prospect_id);
 CREATE INDEX ON bookings (vehicle_id, coalesce(returned_at, "end"));
 CREATE INDEX ON bookings (owner_id, start);
 CREATE INDEX ON bookings (dealer_id, start);
+CREATE INDEX ON bookings (start);
 CREATE UNIQUE INDEX bookings_single_check_out ON bookings (vehicle_id) WHERE state = 'out';
 
 CALL create_customer_record_policies('bookings');

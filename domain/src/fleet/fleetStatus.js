@@ -23,6 +23,16 @@ export function getVehicleStatus({ status, next_booking: nextBooking }, now) {
   return isBooked ? 'booked' : 'available';
 }
 
+/** Returns the vehicle's status, or the more specific "inactive" or "overdue". */
+export function getDetailedVehicleStatus(vehicle, now) {
+  if (!vehicle.active) return 'inactive';
+  return vehicle.current_booking
+    ? getBookingStatus(vehicle.current_booking, now)
+    : getVehicleStatus(vehicle, now);
+}
+
+export const isVehicleBookable = ({ active, status }) => active && status !== 'maintenance';
+
 /** Returns the period for which the car was, or will be, away. An overdue car is away until `now`. */
 export const getOccupiedPeriod = (booking, now) => ({
   start: new Date(booking.checked_out_at ?? booking.start),

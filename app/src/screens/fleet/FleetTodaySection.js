@@ -1,1 +1,107 @@
-export const FleetTodaySection = () => null;
+import { useNavigation } from '@react-navigation/native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppButton } from '../../components/common/AppButton';
+import { IconLabel } from '../../components/common/IconLabel';
+import { ListRow } from '../../components/common/ListRow';
+import { RowGroup } from '../../components/common/RowGroup';
+import { Row } from '../../components/layout/Row';
+import { Section } from '../../components/layout/Section';
+import { SPACING } from '../../constants/theme';
+import { NoShowButton } from './booking/NoShowButton';
+import { CallCustomerButton } from './CallCustomerButton';
+import { getBookingTitle, getVehicleTitle } from './fleetTitles';
+import { useFleetFormatters } from './useFleetFormatters';
+import { VehicleThumbnail } from './VehicleThumbnail';
+
+const TodayBookingRow = ({ booking, children, ...rowProps }) => {
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      title={getBookingTitle(booking)}
+      subtitle={getVehicleTitle(booking.vehicle)}
+      leading={<VehicleThumbnail vehicle={booking.vehicle} />}
+      onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
+      {...rowProps}
+    >
+      {children}
+    </ListRow>
+  );
+};
+
+const OverdueBookingRow = ({ booking }) => {
+  const { t } = useTranslation();
+  const { formatNearTime } = useFleetFormatters();
+
+  return (
+    <TodayBookingRow
+      booking={booking}
+      trailingControl={<CallCustomerButton booking={booking} variant="accent" />}
+    >
+      <IconLabel
+        icon={AlarmClock}
+        colour="danger"
+        label={t('fleet.dueBack', { time: formatNearTime(booking.end) })}
+      />
+    </TodayBookingRow>
+  );
+};
+
+const MissedBookingRow = ({ booking }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatPeriod } = useFleetFormatters();
+
+  return (
+    <View>
+      <TodayBookingRow booking={booking} hasChevron>
+        <IconLabel icon={CalendarX} colour="warning" label={formatPeriod(booking)} />
+      </TodayBookingRow>
+      <Row style={styles.actions}>
+        <NoShowButton booking={booking} style={styles.action} />
+        <AppButton
+          label={t('fleet.rebook')}
+          variant="secondary"
+          onPress={() => navigation.navigate('BookingForm', { bookingId: booking.id })}
+          style={styles.action}
+        />
+      </Row>
+    </View>
+  );
+};
+
+export const FleetTodaySection = ({ today }) => {
+  const { t } = useTranslation();
+  const { overdue_bookings: overdueBookings = [], missed_bookings: missedBookings = [] } = today;
+
+  return (
+    <>
+      {overdueBookings.length > 0 && (
+        <Section title={t('fleet.today.overdue')}>
+          <RowGroup>
+            {overdueBookings.map((booking) => (
+              <OverdueBookingRow key={booking.id} booking={booking} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {missedBookings.length > 0 && (
+        <Section title={t('fleet.today.missed')}>
+          <RowGroup>
+            {missedBookings.map((booking) => (
+              <MissedBookingRow key={booking.id} booking={booking} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: { paddingBottom: SPACING.lg },
+  action: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import { getLocalDate } from '@showlane/domain/common/dates';
+import { findPeriodErrors } from '@showlane/domain/fleet/bookingRules';
+import { MAX_PAGE_SIZE } from '@showlane/domain/validation/fields';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useApi } from '../contexts/AuthContext';
+import { fetchVehicle, fetchVehicles, patchVehicle, postVehicle } from '../services/api/fleetApi';
+import { CURSOR_PAGING } from '../services/api/paging';
+import { useFormatters } from './useFormatters';
+
+// Colleagues book the same cars, so an open schedule keeps itself current.
+const SCHEDULE_REFETCH_INTERVAL_MS = 60_000;
+
+/** Pages of vehicles, each with its `bookings` on the date `filters.from`. */
+export function useVehicleList(filters) {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: ['vehicles', 'list', filters],
+    queryFn: ({ pageParam }) => fetchVehicles(api, { ...filters, cursor: pageParam }),
+    refetchInterval: SCHEDULE_REFETCH_INTERVAL_MS,
+    ...CURSOR_PAGING,
+  });
+}
+
+/** `data` lists the dealer's active vehicles, each with its `bookings` on the dates of `period`. */
+export function useVehicleSchedule(period) {
+  const api = useApi();
+  const { timeZone } = useFormatters();
+  const from = getLocalDate(period.start, timeZone);
+  const to = findPeriodErrors(period).end ? from : getLocalDate(period.end, timeZone);
+
+  return useQuery({
+    queryKey: ['vehicles', 'schedule', from, to],
+    queryFn: () => fetchVehicles(api, { from, to, limit: MAX_PAGE_SIZE }),
+    select: (page) => page.items,
+    refetchInterval: SCHEDULE_REFETCH_INTERVAL_MS,
+  });
+}
+
+export function useVehicle(id) {
+  const api = useApi();
+  return useQuery({ queryKey: ['vehicles', 'detail', id], queryFn: () => fetchVehicle(api, id) });
+}
+
+export function useCreateVehicle() {
+  const api = useApi();
+  return useMutation({ mutationFn: (vehicle) => postVehicle(api, vehicle) });
+}
+
+export function useUpdateVehicle(id) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (changes) => patchVehicle(api, id, changes),
+    onSuccess: (vehicle) => queryClient.setQueryData(['vehicles', 'detail', id], vehicle),
+  });
+}

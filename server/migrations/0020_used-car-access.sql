@@ -12,13 +12,13 @@ LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
     AND get_current_org_id() IN (SELECT id FROM list_organisation_ancestors(dealer_id))
 $$;
 
--- The cars of the caller's dealer that await an appraisal, except the trade-ins of lost or erased
+-- The trade-ins at the caller's dealer that await an appraisal, except those of lost or erased
 -- prospects. Used-car staff cannot read a colleague's prospect to find that out.
 CREATE FUNCTION list_pending_appraisals() RETURNS TABLE (used_car_id uuid)
 LANGUAGE sql STABLE ROWS 10 SECURITY DEFINER SET search_path = public, pg_temp AS $$
   SELECT used_cars.id
   FROM used_cars
-  LEFT JOIN prospects ON prospects.id = used_cars.trade_in_prospect_id
+  JOIN prospects ON prospects.id = used_cars.trade_in_prospect_id
   WHERE used_cars.dealer_id = get_current_org_id()
     AND get_current_user_role() IN ('used_sales', 'manager')
     AND used_cars.is_awaiting_appraisal

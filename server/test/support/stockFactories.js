@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { sellUsedCar } from '../../src/modules/stock/stockSaleService.js';
-import { createColleague, createProspect, createUser, postRecord } from './factories.js';
+import { createColleague, postRecord } from './factories.js';
+import { createSalesTeam } from './pipelineFactories.js';
 
 const generateVin = () => `WVW${randomBytes(7).toString('hex').toUpperCase()}`;
 
@@ -31,22 +31,27 @@ export const createTradeIn = (user, prospect, values = {}) =>
 export const reserveUsedCar = (user, car, prospect) =>
   postRecord(user, `/used-cars/${car.id}/reserve`, { prospect_id: prospect.id });
 
-/** Marks `car` sold to `prospect`, as winning does, without closing the prospect. */
 export const sellCarTo = (user, car, prospect) =>
-  user.runTransaction((transaction) =>
-    sellUsedCar(transaction, { usedCarId: car.id, prospectId: prospect.id }),
-  );
+  postRecord(user, `/prospects/${prospect.id}/mark-won`, {
+    used_car_id: car.id,
+    amount: car.asking,
+  });
 
 export const fetchUsedCar = async (user, car) => (await user.api.get(`/used-cars/${car.id}`)).body;
 
-/** Creates a dealer with used-car staff, a manager and two salespeople, the first with a prospect. */
+/** Creates a sales team with an `appraiser`, who is used-car staff. */
 export async function createStockTeam(context) {
-  const salesperson = await createUser(context);
-  const [appraiser, manager, colleague, prospect] = await Promise.all([
-    createColleague(context, salesperson, { role: 'used_sales', name: 'Piotr Nowak' }),
-    createColleague(context, salesperson, { role: 'manager', name: 'Orla Brennan' }),
-    createColleague(context, salesperson),
-    createProspect(salesperson),
-  ]);
-  return { salesperson, appraiser, manager, colleague, prospect };
+  const team = await createSalesTeam(context);
+  const appraiser = await createColleague(context, team.manager, {
+    role: 'used_sales',
+    name: 'Piotr Nowak',
+  });
+  return { ...team, appraiser };
+}
+
+/** Creates a stock team, and a `car` that is reserved for its prospect. */
+export async function createReservedCar(context) {
+  const team = await createStockTeam(context);
+  const car = await createUsedCar(team.appraiser);
+  return { ...team, car: await reserveUsedCar(team.salesperson, car, team.prospect) };
 }

@@ -108,6 +108,8 @@ export async function restockUsedCar(transaction, user, id, input) {
   if (car.status !== 'sold') {
     throw new ConflictError('car_not_sold', `Used car ${id} has status ${car.status}`);
   }
+  if (input.vin !== car.vin) throw new FieldError({ vin: 'vin_mismatch' });
+
   const changes = { status: 'appraised', appraisal: null, asking: null, ...input };
   return saveChanges(transaction, user, car, changes);
 }

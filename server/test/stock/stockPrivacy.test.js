@@ -2,17 +2,54 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { sql } from 'kysely';
 import { insertUsedCar, updateUsedCars } from '../../src/modules/stock/usedCarQueries.js';
-import { createRegion, createUser } from '../support/factories.js';
+import { createProspect, createRegion, createUser } from '../support/factories.js';
+import { createQuote } from '../support/quoteFactories.js';
 import { setUpTestContext } from '../support/setUpTestContext.js';
 import {
   buildCarDetails,
   createStockTeam,
   createTradeIn,
   createUsedCar,
+  fetchUsedCar,
   reserveUsedCar,
 } from '../support/stockFactories.js';
 
 const context = await setUpTestContext();
+
+const APPRAISAL = '11111.11';
+const OFFER = '10555.55';
+
+/** Creates a stock car that was a trade-in of the salesperson's prospect. */
+async function createStockedTradeIn() {
+  const team = await createStockTeam(context);
+  const car = await createUsedCar(team.manager, {
+    appraisal: APPRAISAL,
+    trade_in_prospect_id: team.prospect.id,
+    trade_in_offer: OFFER,
+  });
+  return { ...team, car };
+}
+
+/** Returns, as one JSON text, every response through which `user` can read `car`. */
+async function collectResponses(user, car, prospect) {
+  const ownProspect = await createProspect(user, { name: 'Own customer' });
+  const responses = await Promise.all([
+    user.api.get('/used-cars'),
+    user.api.get(`/used-cars/${car.id}`),
+    user.api.get(`/prospects/${prospect.id}`),
+    user.api.get('/today'),
+    user.api.post(
+      '/used-cars',
+      buildCarDetails({ vin: car.vin, trade_in_prospect_id: ownProspect.id }),
+    ),
+    user.api.patch(`/used-cars/${car.id}`, {
+      trade_in_offer: '1',
+      previous_values: { trade_in_offer: '2' },
+    }),
+  ]);
+  // A 404 only repeats the id that was asked for.
+  return JSON.stringify(responses.filter(({ status }) => status !== 404).map(({ body }) => body));
+}
 
 const runQuery = async (user, query) =>
   (await user.runTransaction((transaction) => query.execute(transaction))).rows;
@@ -22,6 +59,60 @@ const readAppraisal = async (user, car) =>
 
 const updateCar = (user, car, values) =>
   user.runTransaction((transaction) => updateUsedCars(transaction, { id: car.id }, values));
+
+describe('an appraisal', () => {
+  it("is in no response to the trade-in's salesperson", async () => {
+    const { salesperson, car, prospect } = await createStockedTradeIn();
+
+    const text = await collectResponses(salesperson, car, prospect);
+
+    assert.deepEqual([text.includes(OFFER), text.includes(APPRAISAL)], [true, false]);
+  });
+
+  it('is not in a quote for the car', async () => {
+    const { colleague, car } = await createStockedTradeIn();
+
+    const quote = await createQuote(colleague, await createProspect(colleague), {
+      used_car_id: car.id,
+    });
+
+    assert.ok(!JSON.stringify(quote).includes(APPRAISAL));
+  });
+
+  it('is returned to used-car staff, the manager and a director', async () => {
+    const { appraiser, manager, car } = await createStockedTradeIn();
+    const director = await createUser(context, { role: 'director' });
+
+    for (const user of [appraiser, manager, director]) {
+      assert.equal((await fetchUsedCar(user, car)).appraisal, APPRAISAL);
+    }
+  });
+});
+
+describe("a colleague's deal", () => {
+  for (const member of ['colleague', 'appraiser']) {
+    it(`shows the ${member} neither the customer's name nor id`, async () => {
+      const { car, prospect, ...team } = await createStockedTradeIn();
+      await reserveUsedCar(team.salesperson, car, prospect);
+
+      const text = await collectResponses(team[member], car, prospect);
+
+      assert.deepEqual([text.includes(prospect.name), text.includes(prospect.id)], [false, false]);
+    });
+  }
+
+  it('shows a salesperson no offer', async () => {
+    const { colleague, car, prospect } = await createStockedTradeIn();
+
+    assert.ok(!(await collectResponses(colleague, car, prospect)).includes(OFFER));
+  });
+
+  it('names the colleague', async () => {
+    const { salesperson, colleague, car } = await createStockedTradeIn();
+
+    assert.equal((await fetchUsedCar(colleague, car)).trade_in_owner_name, salesperson.name);
+  });
+});
 
 describe('the database', () => {
   it('denies a salesperson the appraisal column', async () => {

@@ -9,7 +9,7 @@ import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import { useApi } from '../contexts/AuthContext';
-import { CURSOR_PAGING } from '../services/api/paging';
+import { CURSOR_PAGING, listPageItems } from '../services/api/paging';
 import {
   createUsedCar,
   fetchUsedCar,
@@ -20,7 +20,9 @@ import {
   updateUsedCar,
 } from '../services/api/usedCarApi';
 import { useDebouncedSearch } from './useDebouncedSearch';
+import { useIsOnline } from './useIsOnline';
 
+const LIST_KEY = ['used-cars', 'list'];
 const getDetailKey = (id) => ['used-cars', 'detail', id];
 
 /** The stored car that a save clashed with, if `error` reports a duplicate VIN. */
@@ -30,22 +32,35 @@ export const getDuplicateCar = (error) =>
 /** `filters` is `{ search_text, status, sort }`. */
 export function useUsedCarList(filters) {
   const api = useApi();
+  const isOnline = useIsOnline();
   const params = { ...filters, search_text: useDebouncedSearch(filters.search_text) };
   return useInfiniteQuery({
     ...CURSOR_PAGING,
-    queryKey: ['used-cars', 'list', params],
+    queryKey: [...LIST_KEY, params],
     queryFn: ({ pageParam }) => fetchUsedCars(api, { ...params, cursor: pageParam }),
-    placeholderData: keepPreviousData,
+    // Offline, the previous filter's cars would stay on screen under the new filter.
+    placeholderData: isOnline ? keepPreviousData : undefined,
     meta: { isPersisted: !params.search_text },
   });
 }
 
+function findListedCar(queryClient, id) {
+  const listedCar = queryClient
+    .getQueriesData({ queryKey: LIST_KEY, type: 'active' })
+    .flatMap(([, data]) => listPageItems(data) ?? [])
+    .find((car) => car.id === id);
+  return listedCar && { ...listedCar, sales: [] };
+}
+
+/** Until the detail arrives, and offline, `data` is the car as its list has it. */
 export function useUsedCar(id) {
   const api = useApi();
+  const queryClient = useQueryClient();
   return useQuery({
     queryKey: getDetailKey(id),
     queryFn: () => fetchUsedCar(api, id),
     enabled: Boolean(id),
+    placeholderData: () => findListedCar(queryClient, id),
     meta: { isPersisted: true },
   });
 }

@@ -1,0 +1,30 @@
+import { USED_CAR_SORTS } from '@showlane/domain/stock/usedCarSchemas';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RoundButton } from '../../components/common/RoundButton';
+import { OptionSheet } from '../../components/forms/OptionSheet';
+
+export const StockSortButton = ({ value, onChange }) => {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <RoundButton
+        icon={ArrowUpDown}
+        label={t('stock.list.sort')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={t('stock.list.sort')}
+          options={USED_CAR_SORTS.map((sort) => ({ value: sort, label: t(`stock.sorts.${sort}`) }))}
+          value={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+};

@@ -12,20 +12,20 @@ import { USER_ROLES } from './permissions.js';
 /** An invited user is active but has not set a password yet. */
 export const USER_STATUSES = ['active', 'invited', 'inactive'];
 
-export const userFormSchema = z.object({
+const userFieldsSchema = z.object({
   name: nameField,
   email: emailField,
   org_id: idField,
   role: z.enum(USER_ROLES),
 });
 
-export const createUserSchema = userFormSchema.extend({ id: idField.optional() });
+export const userFormSchema = userFieldsSchema.extend({ successor_id: makeOptional(idField) });
 
-export const updateUserSchema = userFormSchema
-  .extend({ active: z.boolean(), successor_id: makeOptional(idField) })
-  .partial();
+export const createUserSchema = userFieldsSchema.extend({ id: idField.optional() });
 
-export const profileSchema = userFormSchema.pick({ name: true });
+export const updateUserSchema = userFormSchema.extend({ active: z.boolean() }).partial();
+
+export const profileSchema = userFieldsSchema.pick({ name: true });
 
 export const userListQuerySchema = pageQuerySchema.extend({
   search_text: searchTextField.optional(),

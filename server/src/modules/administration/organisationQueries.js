@@ -21,6 +21,10 @@ const selectOrganisations = (transaction) =>
         .select('parent.name')
         .whereRef('parent.id', '=', 'organisations.parent_id')
         .as('parent_name'),
+      selectFrom('organisations as child')
+        .select(({ fn }) => fn.countAll().as('child_count'))
+        .whereRef('child.parent_id', '=', 'organisations.id')
+        .as('child_count'),
       selectFrom('users')
         .select(({ fn }) => fn.countAll().as('user_count'))
         .whereRef('users.org_id', '=', 'organisations.id')

@@ -32,6 +32,7 @@ const selectUsers = (transaction) =>
     'users.active',
     'users.created_at',
     'organisations.name as org_name',
+    'organisations.level as org_level',
     USER_STATUS.as('status'),
   ]);
 

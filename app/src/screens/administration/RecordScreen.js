@@ -1,0 +1,40 @@
+import { useContext } from 'react';
+import { AppText } from '../../components/common/AppText';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Column } from '../../components/layout/Column';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { PaneContext } from '../../contexts/PaneContext';
+
+/**
+ * The detail screen of a user or an organisation. Beside its list, the record's name is the
+ * header's title. Otherwise it leads the hero, under the back button.
+ */
+export const RecordScreen = ({ query, name, summary, hero, children, ...screenProps }) => {
+  const { isBesideList } = useContext(PaneContext);
+
+  const recordHero = name && (
+    <>
+      <Column gap="xs">
+        {!isBesideList && (
+          <AppText role="heading" variant="title">
+            {name}
+          </AppText>
+        )}
+        <AppText colour="secondary">{summary}</AppText>
+      </Column>
+      {hero}
+    </>
+  );
+
+  return (
+    <ScrollScreen
+      title={isBesideList && name}
+      hero={recordHero}
+      onRefresh={query.refetch}
+      offlineBehaviour="blocked"
+      {...screenProps}
+    >
+      <QueryContent query={query}>{children}</QueryContent>
+    </ScrollScreen>
+  );
+};

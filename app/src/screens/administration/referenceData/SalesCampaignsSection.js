@@ -1,0 +1,46 @@
+import sortBy from 'lodash/sortBy';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/common/Badge';
+import { ListRow } from '../../../components/common/ListRow';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { EmptyCard } from '../../../components/feedback/EmptyCard';
+import { Section } from '../../../components/layout/Section';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { joinDetails } from '../../../utils/joinDetails';
+
+export const SalesCampaignsSection = ({ catalogue: { models, sales_campaigns: campaigns } }) => {
+  const { t } = useTranslation();
+  const { formatPercent, formatShortDate } = useFormatters();
+  const getModelName = (modelId) =>
+    modelId ? models.find(({ id }) => id === modelId)?.name : t('referenceData.allModels');
+
+  return (
+    <Section title={t('referenceData.salesCampaigns')}>
+      {campaigns.length === 0 ? (
+        <EmptyCard icon={BadgePercent} message={t('referenceData.noSalesCampaigns')} />
+      ) : (
+        <RowGroup>
+          {sortBy(campaigns, 'starts').map((campaign) => (
+            <ListRow
+              key={campaign.id}
+              title={campaign.name}
+              subtitle={joinDetails(
+                getModelName(campaign.model_id),
+                `${formatShortDate(campaign.starts)} – ${formatShortDate(campaign.ends)}`,
+              )}
+              trailing={
+                <Badge
+                  tone="success"
+                  label={t('referenceData.discount', {
+                    percentage: formatPercent(campaign.discount_pct),
+                  })}
+                />
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Section>
+  );
+};

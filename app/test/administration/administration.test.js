@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { screen } from '@testing-library/react-native';
+import { groupByRegion } from '../../src/screens/administration/network/groupByRegion';
+import { FakeApiError } from '../support/fakeApiErrors';
+import { fillField, pressButton, pressControl, renderSignedInApp } from '../support/renderApp';
+import { startFakeApi } from '../support/startFakeApi';
+
+const REGION = { id: randomUUID(), name: 'East', level: 'region' };
+const NORTHGATE = { id: randomUUID(), name: 'Northgate', level: 'dealer', parent_id: REGION.id };
+const HARBOUR = {
+  ...NORTHGATE,
+  id: randomUUID(),
+  name: 'Harbour',
+  postal_address: 'Dún Laoghaire',
+};
+const ORGANISATIONS = [REGION, HARBOUR, NORTHGATE];
+
+const FAILED_RUN = {
+  id: randomUUID(),
+  source: 'nightly',
+  state: 'failed',
+  created_at: '2020-01-08T02:00:00Z',
+  changes: [],
+  error_count: 1,
+  errors: [{ file: 'options.csv', row: 7, column: 'kind', code: 'invalid_choice', value: 'paint' }],
+};
+
+async function renderAdministratorApp(handlersByRoute = {}) {
+  const fakeApi = await startFakeApi();
+  fakeApi.setHandler('GET /today', () => ({
+    user_count: 1,
+    dealer_count: 2,
+    model_count: 0,
+    last_import: FAILED_RUN,
+  }));
+  fakeApi.setHandler('GET /users', () => ({ items: [], next_cursor: null }));
+  fakeApi.setHandler('GET /organisations', () => ({ items: ORGANISATIONS, next_cursor: null }));
+  for (const [route, handler] of Object.entries(handlersByRoute))
+    fakeApi.setHandler(route, handler);
+  await renderSignedInApp(fakeApi, { email: 'admin@showlane.test' });
+}
+
+async function openInvitationForm() {
+  await pressControl('tab', 'Users');
+  await pressButton('Invite user');
+}
+
+async function chooseOrganisation({ name }) {
+  await pressButton(/^Works at/);
+  await pressControl('radio', new RegExp(`^${name}`));
+}
+
+describe('AdminTodayScreen', () => {
+  it('says where a failed nightly import went wrong', async () => {
+    await renderAdministratorApp();
+
+    expect(await screen.findByText('options.csv · row 7 · kind')).toBeOnTheScreen();
+    expect(screen.getByText('Use trim, colour or extra.')).toBeOnTheScreen();
+  });
+});
+
+describe('UserForm', () => {
+  it('replaces a role that does not fit a newly chosen organisation', async () => {
+    await renderAdministratorApp();
+    await openInvitationForm();
+    await chooseOrganisation(NORTHGATE);
+
+    await chooseOrganisation(REGION);
+
+    expect(await screen.findByRole('radio', { name: 'Director' })).toBeChecked();
+    expect(screen.queryByRole('radio', { name: 'Salesperson' })).toBeNull();
+  });
+
+  it('offers organisations from beyond the first page', async () => {
+    await renderAdministratorApp({
+      'GET /organisations': ({ query }) =>
+        query.cursor
+          ? { items: [NORTHGATE], next_cursor: null }
+          : { items: [REGION], next_cursor: 'next' },
+    });
+    await openInvitationForm();
+
+    await pressButton(/^Works at/);
+
+    expect(await screen.findByRole('radio', { name: /^Northgate/ })).toBeOnTheScreen();
+  });
+
+  it('keeps the typed values when the address is in use', async () => {
+    await renderAdministratorApp({
+      'POST /users': () => {
+        throw new FakeApiError(409, 'email_in_use', { field_errors: { email: 'email_in_use' } });
+      },
+    });
+    await openInvitationForm();
+    await fillField('Name', 'Niamh Kelly');
+    await fillField('E-mail', 'niamh@showlane.test');
+    await chooseOrganisation(NORTHGATE);
+
+    await pressButton('Send invitation');
+
+    expect(await screen.findByText(/Someone already has this address/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Niamh Kelly');
+  });
+});
+
+describe('groupByRegion', () => {
+  const listMatches = (searchText) =>
+    groupByRegion(ORGANISATIONS, searchText).flatMap((group) => group.organisations);
+
+  it('keeps every dealer of a matching region', () => {
+    expect(listMatches('east')).toEqual(ORGANISATIONS);
+  });
+
+  it('keeps the region of a dealer that matches by address', () => {
+    expect(listMatches('dun laoghaire')).toEqual([REGION, HARBOUR]);
+  });
+
+  it('drops a region with no match', () => {
+    expect(listMatches('cork')).toEqual([]);
+  });
+});

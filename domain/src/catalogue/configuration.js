@@ -67,3 +67,11 @@ export function resolveConfiguration(modelOptions, preferredIds = []) {
     (option) => OPTION_KIND_ORDER.indexOf(option.kind),
   );
 }
+
+/** Lists the option lines of an earlier `pricing` that `modelOptions` can no longer provide. */
+export function listUnavailableLines(modelOptions, pricing) {
+  const availableIds = resolveConfiguration(modelOptions, pricing.option_ids).map(({ id }) => id);
+  return pricing.lines.filter(
+    ({ id }) => pricing.option_ids.includes(id) && !availableIds.includes(id),
+  );
+}

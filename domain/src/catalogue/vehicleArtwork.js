@@ -1,3 +1,4 @@
+import { colord } from 'colord';
 import { COUPE_SVG } from './artwork/coupeSvg.js';
 import { ESTATE_SVG } from './artwork/estateSvg.js';
 import { HATCHBACK_SVG } from './artwork/hatchbackSvg.js';
@@ -14,10 +15,12 @@ const SVG_BY_BODY_STYLE = {
   van: VAN_SVG,
 };
 const DEFAULT_BODY_STYLE = 'saloon';
-const DEFAULT_PAINT = '#9AA3AE';
 
+export const DEFAULT_PAINT = '#9AA3AE';
 export const BODY_STYLES = Object.keys(SVG_BY_BODY_STYLE);
 export const VEHICLE_ASPECT_RATIO = 2.5;
+
+export const isLightPaint = (colourHex) => colord(colourHex).isLight();
 
 /**
  * Returns the SVG of a car in its paint. `instanceId` goes into the gradient and clip ids, and

@@ -17,6 +17,9 @@ const ZERO_AMOUNT_NOTE_BY_KIND = {
   trade_in_allowance: 'not_valued',
 };
 
+/** The price of a pricing's `lines` before any campaign. */
+export const calculateSubtotal = (lines) => sumAmounts(lines.map((line) => line.price));
+
 /** Lists the rows above the total. The discount is the remainder, so they add up to the cent. */
 export function listPriceRows({ lines, total, campaign_id, campaign_name }) {
   const rows = lines.map(({ id, kind, name, price }) => ({
@@ -28,7 +31,7 @@ export function listPriceRows({ lines, total, campaign_id, campaign_name }) {
   }));
   if (!campaign_id) return rows;
 
-  const amount = roundAmount(new Big(sumAmounts(lines.map((line) => line.price))).minus(total));
+  const amount = roundAmount(new Big(calculateSubtotal(lines)).minus(total));
   return [
     ...rows,
     { id: campaign_id, kind: 'campaign', name: campaign_name, amount, isDeduction: true },

@@ -5,6 +5,7 @@ import pick from 'lodash/pick.js';
 import xor from 'lodash/xor.js';
 import { addDaysToDate } from '../common/dates.js';
 import { roundAmount, sumAmounts } from '../common/money.js';
+import { getUsedCarTitle } from '../stock/getUsedCarTitle.js';
 import { getQuoteState } from './getQuoteState.js';
 
 const VALIDITY_DAY_COUNT = 14;
@@ -60,7 +61,7 @@ export function priceNewCar({ model, options, campaign, date }) {
 /** Prices a stock car at its asking price on `date`. Campaigns apply only to new cars. */
 export function priceUsedCar({ usedCar, date }) {
   const { id, vin, mileage_km, asking } = usedCar;
-  const title = `${usedCar.year} ${usedCar.make} ${usedCar.model}`;
+  const title = getUsedCarTitle(usedCar);
 
   return {
     model_id: null,

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import mapValues from 'lodash/mapValues.js';
 import {
   amountField,
   idField,
@@ -24,6 +25,21 @@ export const quoteAdjustmentsSchema = z.object({
 /** Returns the field errors of parsed `adjustments` that depend on the car's `total`. */
 export const findAdjustmentErrors = (adjustments, total) =>
   new Big(adjustments.dealer_discount).gt(total) ? { dealer_discount: 'discount_above_total' } : {};
+
+/** The review form's schema for a car that costs `total`. */
+export const buildQuoteReviewSchema = (total) =>
+  quoteAdjustmentsSchema.superRefine((adjustments, context) => {
+    for (const [field, message] of Object.entries(findAdjustmentErrors(adjustments, total))) {
+      context.addIssue({ code: 'custom', path: [field], message });
+    }
+  });
+
+/** Parses a form that is still being typed in, reading each invalid field as blank. */
+export const parsePartialAdjustments = (typedValues) =>
+  mapValues(
+    quoteAdjustmentsSchema.shape,
+    (field, name) => field.safeParse(typedValues[name]).data ?? field.parse(''),
+  );
 
 export const createQuoteSchema = quoteAdjustmentsSchema
   .extend({

@@ -2,7 +2,7 @@ import { resolveConfiguration } from '@showlane/domain/catalogue/configuration';
 import { findBestCampaign } from '@showlane/domain/catalogue/findBestCampaign';
 import { findRetainedPricing, priceNewCar, priceUsedCar } from '@showlane/domain/quotes/pricing';
 import difference from 'lodash/difference.js';
-import { FieldError, RuleError } from '../../http/errors.js';
+import { FieldError } from '../../http/errors.js';
 import {
   findActiveModel,
   listActiveModelOptions,
@@ -40,13 +40,6 @@ async function priceFromCatalogue(transaction, input, date) {
   });
 }
 
-function priceFromStock(usedCar, date) {
-  if (usedCar.asking === null) {
-    throw new RuleError('car_not_priced', `Used car ${usedCar.id} has no asking price`);
-  }
-  return priceUsedCar({ usedCar, date });
-}
-
 /** Returns the pricing of the car in `input` on `date`. `revisedQuote` is optional. */
 export async function priceRequestedCar(transaction, { input, revisedQuote, date }) {
   const retainedPricing = findRetainedPricing(revisedQuote, input, date);
@@ -57,5 +50,5 @@ export async function priceRequestedCar(transaction, { input, revisedQuote, date
     usedCarId: input.used_car_id,
     prospectId: input.prospect_id,
   });
-  return retainedPricing ?? priceFromStock(usedCar, date);
+  return retainedPricing ?? priceUsedCar({ usedCar, date });
 }

@@ -9,6 +9,7 @@ import {
   buildSmsText,
   MAX_SMS_CHARACTER_COUNT,
   measureSms,
+  simplifyPunctuation,
 } from '../src/campaigns/smsText.js';
 
 const optOutUrl = 'https://example.com/u/Xk4Tq9Lm2Rw7';
@@ -55,6 +56,15 @@ describe('buildSmsText', () => {
       measureSms(buildSmsText({ body: LONGEST_BODY, name, optOutUrl })).isWithinLimit;
 
     fc.assert(fc.property(nameArbitrary, isWithinLimit), { seed: 8, numRuns: 30 });
+  });
+});
+
+describe('simplifyPunctuation', () => {
+  it('replaces typographic punctuation and keeps everything else', () => {
+    assert.equal(
+      simplifyPunctuation('{name}, it’s “new” –\n€5 off'),
+      '{name}, it\'s "new" -\n€5 off',
+    );
   });
 });
 

@@ -20,6 +20,10 @@ export function measureSms(text) {
   };
 }
 
+/** Replaces curly quotes, long dashes and the like with their GSM-7 equivalents. */
+export const simplifyPunctuation = (text) =>
+  new SegmentedMessage(text, 'auto', true).graphemes.join('');
+
 const joinSmsText = (body, name, optOutUrl) => `${insertName(body, name)}\nOpt out: ${optOutUrl}`;
 
 export const buildSampleSmsText = (body, optOutUrl) => joinSmsText(body, SAMPLE_NAME, optOutUrl);

@@ -53,7 +53,7 @@ describe('campaign drafts', () => {
 
     const draft = await createCampaign(manager, { segment: { model_ids: [model.id] } });
 
-    assert.deepEqual(draft.model_names, ['Terra']);
+    assert.deepEqual(draft.models, [{ id: model.id, name: 'Terra' }]);
   });
 
   it('returns 422 when a change of channel makes the text too long for SMS', async () => {

@@ -30,18 +30,20 @@ const selectFailedMessages = ({ selectFrom }) =>
     .whereRef('messages.campaign_id', '=', 'marketing_campaigns.id')
     .where('messages.state', '=', 'failed');
 
-const selectSegmentNames = (table, filterName) => sql`ARRAY(
-  SELECT named.name FROM ${sql.table(table)} named
-  WHERE marketing_campaigns.segment -> ${sql.lit(filterName)} ? named.id::text
-  ORDER BY named.name
-)`;
+const selectSegmentRecords = ({ selectFrom }, table, filterName) =>
+  jsonArrayFrom(
+    selectFrom(`${table} as records`)
+      .select(['records.id', 'records.name'])
+      .where(sql`marketing_campaigns.segment -> ${sql.lit(filterName)} ? records.id::text`)
+      .orderBy('records.name'),
+  );
 
-/** Returns a campaign with the names that its segment refers to and its first failed messages. */
+/** Returns a campaign with its segment's models and regions, and its first failed messages. */
 export const getCampaign = (transaction, id) =>
   selectCampaigns(transaction)
     .select((builder) => [
-      selectSegmentNames('models', 'model_ids').as('model_names'),
-      selectSegmentNames('organisations', 'region_ids').as('region_names'),
+      selectSegmentRecords(builder, 'models', 'model_ids').as('models'),
+      selectSegmentRecords(builder, 'organisations', 'region_ids').as('regions'),
       selectFailedMessages(builder)
         .where('failure_reason', '=', 'unconfirmed')
         .select(builder.fn.countAll().as('message_count'))

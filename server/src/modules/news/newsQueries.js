@@ -38,18 +38,16 @@ const selectNewsItems = (transaction) =>
       sql`NOT ${IS_UNREAD}`.as('is_read'),
     ]);
 
-/** Returns the number of unread items of each kind that has any. */
-export async function countUnreadByKind(transaction) {
-  const rows = await transaction
+export async function countUnreadNewsItems(transaction) {
+  const [{ unread_count: unreadCount }] = await transaction
     .selectFrom('news_items')
-    .select(({ fn }) => ['kind', fn.countAll().as('unread_count')])
+    .select(({ fn }) => fn.countAll().as('unread_count'))
     .where(IS_UNREAD)
-    .groupBy('kind')
     .execute();
-  return Object.fromEntries(rows.map((row) => [row.kind, row.unread_count]));
+  return unreadCount;
 }
 
-/** Returns a page of items, newest first, with `unread_counts` by kind. */
+/** Returns a page of items, newest first, with the `unread_count` of all kinds. */
 export async function listNewsItems(transaction, { kind, ...pageQuery }) {
   const query = selectNewsItems(transaction);
   const page = await fetchPage(
@@ -57,7 +55,7 @@ export async function listNewsItems(transaction, { kind, ...pageQuery }) {
     NEWS_KEYSET,
     pageQuery,
   );
-  return { ...page, unread_counts: await countUnreadByKind(transaction) };
+  return { ...page, unread_count: await countUnreadNewsItems(transaction) };
 }
 
 export const findLatestNewsItem = (transaction) =>

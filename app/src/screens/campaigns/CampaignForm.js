@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AppButton } from '../../components/common/AppButton';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useToast } from '../../contexts/ToastContext';
+import { useRecipientCounts } from '../../hooks/useCampaigns';
+import { useLayout } from '../../hooks/useLayout';
+import { AudienceFields } from './AudienceFields';
+import { MessageFields } from './MessageFields';
+import { RecipientCountCard } from './RecipientCountCard';
+import { useCampaignForm } from './useCampaignForm';
+
+const STEPS = ['audience', 'message'];
+
+export const CampaignForm = ({ title, draft, options }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { isShort } = useLayout();
+
+  const handleSaved = ({ campaign, isForReview }) => {
+    if (!isForReview) showToast(t('campaigns.draftSaved'));
+    if (isForReview && !draft) navigation.replace('CampaignDetail', { campaignId: campaign.id });
+    else navigation.goBack();
+  };
+
+  const { form, step, changeStep, saveDraft, saveForReview } = useCampaignForm({
+    draft,
+    options,
+    onSaved: handleSaved,
+  });
+  const [channel, segment] = useWatch({ control: form.control, name: ['channel', 'segment'] });
+  const countsQuery = useRecipientCounts({ channel, segment });
+
+  const hasMessage = channel !== 'post';
+  const isAudienceStep = step === 'audience';
+  const hasNextStep = isAudienceStep && hasMessage;
+
+  const overview = (
+    <>
+      {hasMessage && (
+        <SegmentedControl
+          options={STEPS.map((value) => ({ value, label: t(`campaigns.steps.${value}`) }))}
+          value={step}
+          onChange={changeStep}
+        />
+      )}
+      {isAudienceStep && <RecipientCountCard query={countsQuery} />}
+    </>
+  );
+
+  return (
+    <FormScreen
+      // Each step starts scrolled to its top.
+      key={step}
+      title={title}
+      form={{ ...form, submitForm: hasNextStep ? () => changeStep('message') : saveForReview }}
+      submitLabel={t(hasNextStep ? 'campaigns.next' : 'campaigns.review')}
+      secondaryAction={
+        <AppButton label={t('campaigns.saveDraft')} variant="secondary" onPress={saveDraft} />
+      }
+      hero={!isShort && overview}
+    >
+      {isShort && overview}
+      {isAudienceStep ? (
+        <AudienceFields
+          control={form.control}
+          channel={channel}
+          options={options}
+          draftModels={draft?.models}
+        />
+      ) : (
+        <MessageFields form={form} channel={channel} options={options} />
+      )}
+    </FormScreen>
+  );
+};

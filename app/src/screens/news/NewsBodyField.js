@@ -1,0 +1,63 @@
+import { MAX_NEWS_BODY_LENGTH } from '@showlane/domain/news/newsSchemas';
+import Bold from 'lucide-react-native/icons/bold';
+import Heading from 'lucide-react-native/icons/heading';
+import Link from 'lucide-react-native/icons/link';
+import List from 'lucide-react-native/icons/list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { RoundButton } from '../../components/common/RoundButton';
+import { TextField } from '../../components/forms/TextField';
+import { Column } from '../../components/layout/Column';
+import { Row } from '../../components/layout/Row';
+import { useSelectionEditor } from '../../hooks/useSelectionEditor';
+
+const BODY_MIN_HEIGHT = 200;
+
+function prefixLines(prefix, { textBefore, selectedText }) {
+  const isAtLineStart = textBefore === '' || textBefore.endsWith('\n');
+  return (isAtLineStart ? '' : '\n') + selectedText.replace(/^/gm, prefix);
+}
+
+// With nothing selected, the button's own label stands in for the text to format.
+const FORMATS = [
+  { name: 'heading', icon: Heading, buildText: (selection) => prefixLines('## ', selection) },
+  {
+    name: 'bold',
+    icon: Bold,
+    buildText: ({ selectedText }, label) => `**${selectedText || label}**`,
+  },
+  { name: 'list', icon: List, buildText: (selection) => prefixLines('- ', selection) },
+  {
+    name: 'link',
+    icon: Link,
+    buildText: ({ selectedText }, label) => `[${selectedText || label}](https://)`,
+  },
+];
+
+export const NewsBodyField = ({ form }) => {
+  const { t } = useTranslation();
+  const { handleSelectionChange, replaceSelection } = useSelectionEditor(form, 'body');
+
+  const renderFormatButton = ({ name, icon, buildText }) => {
+    const label = t(`news.formats.${name}`);
+    const handlePress = () => replaceSelection((selection) => buildText(selection, label));
+    return <RoundButton key={name} icon={icon} label={label} onPress={handlePress} />;
+  };
+
+  return (
+    <Column gap="sm">
+      <TextField
+        control={form.control}
+        name="body"
+        label={t('news.fields.body')}
+        maxLength={MAX_NEWS_BODY_LENGTH}
+        multiline
+        inputStyle={styles.body}
+        onSelectionChange={handleSelectionChange}
+      />
+      <Row gap="sm">{FORMATS.map(renderFormatButton)}</Row>
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({ body: { minHeight: BODY_MIN_HEIGHT } });

@@ -47,8 +47,8 @@ END $$;
 CREATE TRIGGER record_status_change AFTER UPDATE OF status ON prospects
   FOR EACH ROW WHEN (OLD.status <> NEW.status) EXECUTE FUNCTION record_status_change();
 
--- Consent belongs to an address: changing a consented address withdraws the old one and then
--- grants the new one. OLD is null for an insert.
+-- Consent belongs to an address: changing a consented address withdraws the old one and grants
+-- the new one. OLD is null for an insert.
 CREATE FUNCTION record_consent_changes() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
@@ -63,8 +63,7 @@ BEGIN
       CASE WHEN NEW.consent_post THEN NEW.postal_address END)
   ) AS consented (channel, old_address, new_address)
   CROSS JOIN LATERAL (VALUES (old_address, false), (new_address, true)) AS change (address, granted)
-  WHERE old_address IS DISTINCT FROM new_address AND address IS NOT NULL
-  ORDER BY granted;
+  WHERE old_address IS DISTINCT FROM new_address AND address IS NOT NULL;
   RETURN NULL;
 END $$;
 

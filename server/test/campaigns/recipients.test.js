@@ -192,6 +192,16 @@ describe('consent of a shared address', () => {
     assert.equal(await countSmsRecipients(manager, { consent_channels: ['post'] }), 1);
   });
 
+  it('withdraws consent from an address when its consenting record gives it up', async () => {
+    const manager = await createCampaignManager(context);
+    const { id, phone } = await createRecipient(manager);
+    await createProspect(manager, { phone });
+
+    await manager.api.patch(`/prospects/${id}`, { phone: null, consent_sms: false });
+
+    assert.equal(await countSmsRecipients(manager), 0);
+  });
+
   it('stops marketing through any record once deletion is requested', async () => {
     const manager = await createCampaignManager(context);
     const { id, phone } = await createRecipient(manager);

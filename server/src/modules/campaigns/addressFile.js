@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { sendCsv } from '../../http/csv.js';
 import { RuleError } from '../../http/errors.js';
 import { getCampaign } from './campaignQueries.js';
-import { buildStillConsentedCondition } from './messageQueries.js';
+import { buildStillConsentedCondition, selectMessagesWithProspects } from './messageQueries.js';
 import { selectRecipients } from './recipientQueries.js';
 
 const PAGE_SIZE = 5000;
@@ -17,9 +17,7 @@ const selectDraftAddresses = (transaction, campaign, afterKey) =>
     .where('prospects.post_address_key', '>', afterKey);
 
 const selectExportedAddresses = (transaction, campaign, afterKey) =>
-  transaction
-    .selectFrom('messages')
-    .innerJoin('prospects', 'prospects.id', 'messages.prospect_id')
+  selectMessagesWithProspects(transaction, 'post')
     .select('messages.address_key')
     .where('messages.campaign_id', '=', campaign.id)
     .where(buildStillConsentedCondition('post'))

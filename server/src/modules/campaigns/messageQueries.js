@@ -1,5 +1,16 @@
 import { sql } from 'kysely';
-import { buildAddressKey, buildConsentCondition, selectRecipients } from './recipientQueries.js';
+import {
+  buildAddressKey,
+  buildConsentCondition,
+  joinSharedAddress,
+  selectRecipients,
+} from './recipientQueries.js';
+
+const selectMessagesInState = (connection, campaignId, state) =>
+  connection
+    .selectFrom('messages')
+    .where('campaign_id', '=', campaignId)
+    .where('state', '=', state);
 
 /** Inserts one message for each recipient of `campaign`, and returns how many. */
 export async function insertMessages(transaction, campaign) {
@@ -20,6 +31,14 @@ export const requeueFailedMessages = (transaction, campaignId) =>
     .where('state', '=', 'failed')
     .execute();
 
+export const selectMessagesWithProspects = (transaction, channel) =>
+  joinSharedAddress(
+    transaction
+      .selectFrom('messages')
+      .innerJoin('prospects', 'prospects.id', 'messages.prospect_id'),
+    channel,
+  );
+
 /** True while a message's prospect still has the address it was meant for, and consent for it. */
 export const buildStillConsentedCondition = (channel) =>
   sql`messages.address_key = ${buildAddressKey(channel)} AND ${buildConsentCondition(channel)}`;
@@ -29,23 +48,28 @@ export const buildStillConsentedCondition = (channel) =>
  * name and addresses, and `has_consent`.
  */
 export async function claimMessages(connection, campaign, limit) {
-  const { rows } = await sql`
-    WITH claimed AS (
-      UPDATE messages SET state = 'sending', attempt_count = attempt_count + 1
-      WHERE id = ANY (ARRAY(
-        SELECT id FROM messages
-        WHERE campaign_id = ${campaign.id} AND state = 'queued' AND next_attempt_at <= now()
-        ORDER BY next_attempt_at
-        LIMIT ${limit}
-      ))
-      RETURNING *
+  const dueMessages = selectMessagesInState(connection, campaign.id, 'queued')
+    .select('id')
+    .where('next_attempt_at', '<=', sql`now()`)
+    .orderBy('next_attempt_at')
+    .limit(limit);
+  const claimedMessages = await connection
+    .updateTable('messages')
+    .set({ state: 'sending', attempt_count: sql`attempt_count + 1` })
+    .where(sql`id = ANY (ARRAY${dueMessages})`)
+    .returning('id')
+    .execute();
+  if (claimedMessages.length === 0) return [];
+
+  return selectMessagesWithProspects(connection, campaign.channel)
+    .select(['messages.id', 'opt_out_token', 'attempt_count', 'name', 'email', 'phone'])
+    .select(buildStillConsentedCondition(campaign.channel).as('has_consent'))
+    .where(
+      'messages.id',
+      'in',
+      claimedMessages.map(({ id }) => id),
     )
-    SELECT messages.id, opt_out_token, attempt_count, name, email, phone,
-      ${buildStillConsentedCondition(campaign.channel)} AS has_consent
-    FROM claimed AS messages
-    JOIN prospects ON prospects.id = messages.prospect_id
-  `.execute(connection);
-  return rows;
+    .execute();
 }
 
 /**
@@ -72,12 +96,6 @@ export async function recordOutcomes(connection, campaignId, outcomes) {
     WHERE id = ${campaignId}
   `.execute(connection);
 }
-
-const selectMessagesInState = (connection, campaignId, state) =>
-  connection
-    .selectFrom('messages')
-    .where('campaign_id', '=', campaignId)
-    .where('state', '=', state);
 
 export const listMessagesInFlight = (connection, campaignId) =>
   selectMessagesInState(connection, campaignId, 'sending').select('id').execute();

@@ -8,7 +8,7 @@ export const findMessageByToken = (database, token) =>
 
 /**
  * Clears the consent of every prospect, at any dealer, who has the address that a message went to.
- * Triggers record the change and remove the address from consented_addresses.
+ * Triggers record the change and apply it to contact_addresses.
  */
 export const withdrawAddressConsent = (database, { channel, address_key: addressKey }) =>
   database

@@ -1,6 +1,7 @@
 // The one definition of a campaign's recipients. The count, the send, the consent check before
 // each message and the address file are all built from the expressions in this file.
 import { sql } from 'kysely';
+import union from 'lodash/union.js';
 
 const LAST_CONTACT_CONDITIONS = {
   within_30_days: sql`prospects.last_contacted_at >= now() - interval '30 days'`,
@@ -18,16 +19,26 @@ export const buildAddressKey = (channel) =>
     ? sql`CASE WHEN prospects.phone_may_be_mobile THEN prospects.sms_address_key END`
     : sql.ref(`prospects.${channel}_address_key`);
 
-const buildConsentMatch = (channel) => sql`
-  consented_addresses.channel = ${channel}
-  AND consented_addresses.address_key = ${buildAddressKey(channel)}`;
+/** Joins, as `shared_<channel>`, the address of each prospect that another prospect has had too. */
+export const joinSharedAddress = (query, channel) =>
+  query.leftJoin(`contact_addresses as shared_${channel}`, (join) =>
+    join
+      .on(sql.ref(`shared_${channel}.is_shared`))
+      .on(`shared_${channel}.channel`, '=', channel)
+      .on(`shared_${channel}.address_key`, '=', buildAddressKey(channel)),
+  );
 
-/** True for a prospect who may be sent marketing on `channel` at this moment. */
+/** True for a prospect who may be sent marketing on `channel` now. Needs joinSharedAddress. */
 export const buildConsentCondition = (channel) => sql`
   ${IS_NOT_DELETED}
-  AND EXISTS (SELECT FROM consented_addresses WHERE ${buildConsentMatch(channel)})`;
+  AND ${buildAddressKey(channel)} IS NOT NULL
+  AND coalesce(
+    ${sql.ref(`shared_${channel}.is_consented`)},
+    ${sql.ref(`prospects.consent_${channel}`)}
+  )`;
 
-function selectSegment(transaction, segment) {
+function selectSegment(transaction, { channel, segment }) {
+  const { consent_channels: consentChannels = [] } = segment;
   const { statuses, model_ids: modelIds, region_ids: regionIds } = segment;
   let query = transaction
     .selectFrom('prospects')
@@ -42,8 +53,11 @@ function selectSegment(transaction, segment) {
       selectFrom('organisations').select('id').where('parent_id', 'in', regionIds),
     );
   }
-  for (const channel of segment.consent_channels ?? []) {
-    query = query.where(buildConsentCondition(channel));
+  for (const joinedChannel of union([channel], consentChannels)) {
+    query = joinSharedAddress(query, joinedChannel);
+  }
+  for (const consentChannel of consentChannels) {
+    query = query.where(buildConsentCondition(consentChannel));
   }
   return query;
 }
@@ -53,7 +67,7 @@ function selectSegment(transaction, segment) {
  * order. Row-level security limits the segment to the user's scope.
  */
 export const selectRecipients = (transaction, { channel, segment }) =>
-  selectSegment(transaction, segment)
+  selectSegment(transaction, { channel, segment })
     .where(buildConsentCondition(channel))
     .distinctOn(buildAddressKey(channel))
     .select(['prospects.id as prospect_id', buildAddressKey(channel).as('address_key')])
@@ -61,24 +75,26 @@ export const selectRecipients = (transaction, { channel, segment }) =>
     .orderBy('prospects.created_at', 'desc');
 
 /** Counts the recipients, and the prospects of the segment who are left out for each reason. */
-export async function countRecipients(transaction, { channel, segment }) {
-  // With the default of 4 MB, a national count spills its join and its sort to disk.
-  await sql`SET LOCAL work_mem = '64MB'`.execute(transaction);
-
-  const counts = await selectSegment(transaction, segment)
-    .leftJoin('consented_addresses', (join) => join.on(buildConsentMatch(channel)))
+export function countRecipients(transaction, { channel, segment }) {
+  // Each shared address is a group with at most one recipient. All other prospects form one group.
+  const groups = selectSegment(transaction, { channel, segment })
     .select(({ fn }) => [
+      `shared_${channel}.address_key`,
       fn.countAll().as('in_segment'),
       fn.count(buildAddressKey(channel)).as('with_address'),
-      fn.count('consented_addresses.address_key').as('with_consent'),
-      fn.count('consented_addresses.address_key').distinct().as('distinct_addresses'),
+      fn.countAll().filterWhere(buildConsentCondition(channel)).as('with_consent'),
+    ])
+    .groupBy(`shared_${channel}.address_key`);
+  const recipients = sql`CASE WHEN address_key IS NULL THEN with_consent ELSE least(with_consent, 1) END`;
+  const sumGroups = (count) => sql`coalesce(sum(${count}), 0)::integer`;
+
+  return transaction
+    .selectFrom(groups.as('groups'))
+    .select([
+      sumGroups(recipients).as('recipient_count'),
+      sumGroups(sql`in_segment - with_address`).as('no_address_count'),
+      sumGroups(sql`with_address - with_consent`).as('no_consent_count'),
+      sumGroups(sql`with_consent - ${recipients}`).as('shared_address_count'),
     ])
     .executeTakeFirstOrThrow();
-
-  return {
-    recipient_count: counts.distinct_addresses,
-    no_address_count: counts.in_segment - counts.with_address,
-    no_consent_count: counts.with_address - counts.with_consent,
-    shared_address_count: counts.with_consent - counts.distinct_addresses,
-  };
 }

@@ -26,6 +26,10 @@ describe('deriveAccentColours', () => {
     assert.equal(deriveAccentColours(DEFAULT_ACCENT_COLOUR).accent, DEFAULT_ACCENT_COLOUR);
   });
 
+  it('shows a black brand as white on dark surfaces', () => {
+    assert.equal(deriveAccentColours('#000000').accentOnDark, '#FFFFFF');
+  });
+
   it('makes the label of a button readable', () => {
     assertReadableForAnyBrand(({ onAccent, accent }) => [onAccent, accent]);
   });

@@ -11,7 +11,7 @@ import {
   getRow,
   updateRow,
 } from '../../server/test/support/factories.js';
-import { chooseLogo, choosePassword } from '../support/accountSteps.js';
+import { chooseLogo, choosePassword, sendOutdatedVersion } from '../support/accountSteps.js';
 import { VIEWPORTS } from '../support/browserOptions.js';
 import { expect, test } from '../support/fixtures.js';
 
@@ -98,4 +98,23 @@ test('a forgotten password is replaced through the e-mailed link', async ({ app,
   await app.submitSignIn({ email, password: NEW_PASSWORD });
 
   await expect(app.getControl('tab', 'Today')).toBeVisible();
+});
+
+test('an outdated app keeps its outbox and sends it after the update', async ({ app, backend }) => {
+  const salesperson = await createUser(backend);
+  const listProspectNames = async () =>
+    (await salesperson.api.get('/prospects')).body.items.map(({ name }) => name);
+  await app.signIn(salesperson);
+  await app.openTab('Prospects');
+  await app.pressButton('Add prospect');
+  await app.fillField('Name', 'Marco Bellini');
+
+  await sendOutdatedVersion(app, '/prospects');
+  await app.pressButton('Save prospect');
+  await expect(app.getText('Time to update')).toBeVisible();
+  expect(await listProspectNames()).toEqual([]);
+  await app.page.unrouteAll();
+  await app.openApp();
+
+  await expect.poll(listProspectNames).toEqual(['Marco Bellini']);
 });

@@ -8,6 +8,8 @@ const ADMINISTRATOR = { email: 'admin@showlane.test' };
 let seededOrganisation;
 
 test.beforeEach(async ({ app, backend }) => {
+  // The port is known only once the backend listens, and pages load their logo from this address.
+  backend.config.publicUrl = backend.url;
   seededOrganisation = await getNationalOrganisation(backend);
   await app.signIn(ADMINISTRATOR);
   await app.openMenuItem('Branding');
@@ -40,9 +42,7 @@ for (const colourName of ['Navy', 'Yellow', 'Black']) {
     const messages = await deliverEmails(backend, ADMINISTRATOR.email);
     await app.page.goto(backend.url + linkPath);
     await app.saveScreenshot(`${prefix}-page`);
-    await app.page.setContent(
-      messages.at(-1).html.replaceAll(backend.config.publicUrl, backend.url),
-    );
+    await app.page.setContent(messages.at(-1).html);
     await app.saveScreenshot(`${prefix}-email`);
   });
 }

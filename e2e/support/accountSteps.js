@@ -17,8 +17,8 @@ export async function chooseLogo(app, fileName = 'logo.png') {
   await (await fileChooser).setFiles(file);
 }
 
-/** Makes the app state a version below the server's minimum, until `page.unrouteAll()`. */
-export const sendOutdatedVersion = (app) =>
-  app.page.route(`${app.backend.url}/**`, (route) =>
+/** Makes requests that match `pathGlob` state an app version below the server's minimum. */
+export const sendOutdatedVersion = (app, pathGlob = '/**') =>
+  app.page.route(app.backend.url + pathGlob, (route) =>
     route.continue({ headers: { ...route.request().headers(), 'x-app-version': '0.9.0' } }),
   );

@@ -9,6 +9,7 @@ export const MAX_LOGO_SIDE_PIXELS = 2048;
 
 const MIN_TEXT_CONTRAST = 4.5;
 const LIGHTNESS_STEP = 0.01;
+const MAX_GREY_CHANNEL_SPREAD = 16;
 const DARK_TEXT = '#1A1A1A';
 const LIGHT_TEXT = '#FFFFFF';
 const DARKEST_LIGHT_SURFACE = '#F6F7F9';
@@ -21,6 +22,15 @@ function adjustUntilReadable(colour, background, lightnessStep) {
     adjusted = adjusted.lighten(lightnessStep);
   }
   return adjusted.toHex().toUpperCase();
+}
+
+// Black would lighten to a mid grey that looks disabled, so a grey brand becomes white instead.
+function deriveAccentOnDark(brandColour) {
+  const { r, g, b } = colord(brandColour).toRgb();
+  const isGrey = Math.max(r, g, b) - Math.min(r, g, b) <= MAX_GREY_CHANNEL_SPREAD;
+  return isGrey
+    ? LIGHT_TEXT
+    : adjustUntilReadable(brandColour, LIGHTEST_DARK_SURFACE, LIGHTNESS_STEP);
 }
 
 /**
@@ -37,6 +47,6 @@ export function deriveAccentColours(brandColour) {
       : adjustUntilReadable(brandColour, LIGHT_TEXT, -LIGHTNESS_STEP),
     onAccent: carriesDarkText ? DARK_TEXT : LIGHT_TEXT,
     accentText: adjustUntilReadable(brandColour, DARKEST_LIGHT_SURFACE, -LIGHTNESS_STEP),
-    accentOnDark: adjustUntilReadable(brandColour, LIGHTEST_DARK_SURFACE, LIGHTNESS_STEP),
+    accentOnDark: deriveAccentOnDark(brandColour),
   };
 }

@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
-import { createDealer, createProspect, createRegion, createUser } from '../support/factories.js';
+import {
+  createDealer,
+  createProspect,
+  createRegion,
+  createUser,
+  insertRow,
+} from '../support/factories.js';
 import { setUpTestContext } from '../support/setUpTestContext.js';
 
 const context = await setUpTestContext();
@@ -131,5 +137,20 @@ describe('GET /time-zones', () => {
     const { body } = await administrator.api.get('/time-zones');
 
     assert.ok(body.items.includes('Europe/Dublin'));
+  });
+});
+
+describe('GET /today', () => {
+  it('shows an administrator a failed nightly import while a later run is queued', async () => {
+    const failedRun = await insertRow(context, 'reference_imports', {
+      source: 'nightly',
+      state: 'failed',
+      finished_at: new Date(),
+    });
+    await insertRow(context, 'reference_imports', { source: 'manual' });
+
+    const { body } = await administrator.api.get('/today');
+
+    assert.equal(body.last_import.id, failedRun.id);
   });
 });

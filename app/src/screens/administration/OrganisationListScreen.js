@@ -41,6 +41,7 @@ export const OrganisationListScreen = () => {
         <OrganisationRow
           key={organisation.id}
           organisation={organisation}
+          isNested={organisation.level === 'dealer'}
           isSelected={organisation.id === selectedRoute?.params?.orgId}
           onPress={() => openDetail('OrganisationDetail', { orgId: organisation.id })}
         />

@@ -4,18 +4,20 @@ import { QueryContent } from '../../components/feedback/QueryContent';
 import { Column } from '../../components/layout/Column';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { PaneContext } from '../../contexts/PaneContext';
+import { useLayout } from '../../hooks/useLayout';
 
 /**
- * The detail screen of a user or an organisation. Beside its list, the record's name is the
- * header's title. Otherwise it leads the hero, under the back button.
+ * The detail screen of a user or an organisation. Beside its list or in a short window, the
+ * record's name is the header's title. Otherwise it leads the hero, under the back button.
  */
 export const RecordScreen = ({ query, name, summary, hero, children, ...screenProps }) => {
   const { isBesideList } = useContext(PaneContext);
+  const isNameInHeader = useLayout().isShort || isBesideList;
 
   const recordHero = name && (
     <>
       <Column gap="xs">
-        {!isBesideList && (
+        {!isNameInHeader && (
           <AppText role="heading" variant="title">
             {name}
           </AppText>
@@ -28,7 +30,7 @@ export const RecordScreen = ({ query, name, summary, hero, children, ...screenPr
 
   return (
     <ScrollScreen
-      title={isBesideList && name}
+      title={isNameInHeader && name}
       hero={recordHero}
       onRefresh={query.refetch}
       offlineBehaviour="blocked"

@@ -8,6 +8,7 @@ import { SearchField } from '../../components/common/SearchField';
 import { NoMatchesState } from '../../components/feedback/NoMatchesState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
+import { SearchAndFilters } from '../../components/layout/SearchAndFilters';
 import { useTabList } from '../../contexts/TabListContext';
 import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import { useUserList } from '../../hooks/useUsers';
@@ -37,19 +38,23 @@ export const UserListScreen = () => {
     })),
   ];
   const hero = (
-    <>
-      <SearchField
-        value={filters.search_text}
-        onChangeText={(text) => updateFilters({ search_text: text })}
-        placeholder={t('users.searchPlaceholder')}
-      />
-      <FilterPills
-        label={t('users.status')}
-        options={statusOptions}
-        value={filters.status}
-        onChange={(status) => updateFilters({ status })}
-      />
-    </>
+    <SearchAndFilters
+      search={
+        <SearchField
+          value={filters.search_text}
+          onChangeText={(text) => updateFilters({ search_text: text })}
+          placeholder={t('users.searchPlaceholder')}
+        />
+      }
+      filters={
+        <FilterPills
+          label={t('users.status')}
+          options={statusOptions}
+          value={filters.status}
+          onChange={(status) => updateFilters({ status })}
+        />
+      }
+    />
   );
 
   return (

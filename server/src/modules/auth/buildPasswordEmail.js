@@ -11,7 +11,7 @@ function getWording(purpose, branding) {
   }
   return {
     title: 'Reset your Showlane password',
-    request: 'Choose a new password below. If you didn’t ask for this, you can ignore this e-mail.',
+    request: 'Choose a new password below. If you didn’t ask for this, there’s nothing to do.',
   };
 }
 

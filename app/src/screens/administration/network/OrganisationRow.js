@@ -1,10 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
+import { SPACING } from '../../../constants/theme';
 import { joinDetails } from '../../../utils/joinDetails';
 import { LEVEL_APPEARANCE } from '../appearance';
 
-export const OrganisationRow = ({ organisation, isSelected = false, onPress }) => {
+export const OrganisationRow = ({
+  organisation,
+  isNested = false,
+  isSelected = false,
+  onPress,
+}) => {
   const { t } = useTranslation();
   const { name, level, child_count: childCount, user_count: userCount } = organisation;
 
@@ -16,9 +23,15 @@ export const OrganisationRow = ({ organisation, isSelected = false, onPress }) =
         t(`network.levels.${level}`),
         t(`network.sizes.${level}`, { count: level === 'dealer' ? userCount : childCount }),
       )}
-      leading={<IconTile {...LEVEL_APPEARANCE[level]} />}
+      leading={
+        <View style={isNested && styles.nested}>
+          <IconTile {...LEVEL_APPEARANCE[level]} />
+        </View>
+      }
       hasChevron
       onPress={onPress}
     />
   );
 };
+
+const styles = StyleSheet.create({ nested: { marginLeft: SPACING.xl } });

@@ -1,3 +1,4 @@
+import { getShowcaseColour } from '@showlane/domain/catalogue/showcaseColour';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/common/ListRow';
@@ -30,7 +31,7 @@ export const ModelsSection = ({ catalogue }) => {
             leading={
               <VehicleImage
                 bodyStyle={model.body_style}
-                colourHex={listOptions(model).find((option) => option.colour_hex)?.colour_hex}
+                colourHex={getShowcaseColour(catalogue.options, model.id)}
                 width={THUMBNAIL_WIDTH}
               />
             }

@@ -21,7 +21,8 @@ CREATE INDEX ON sales (prospect_id);
 CREATE UNIQUE INDEX sales_one_per_prospect ON sales (prospect_id) WHERE voided_at IS NULL;
 CREATE INDEX ON sales (owner_id, sold_at, id) WHERE voided_at IS NULL;
 CREATE INDEX ON sales (sold_at, id) WHERE voided_at IS NULL;
-CREATE INDEX sales_awaiting_registration ON sales (dealer_id, sold_at, id)
+CREATE INDEX ON sales (sold_at, id) WHERE voided_at IS NULL AND registered_at IS NULL;
+CREATE INDEX ON sales (dealer_id, sold_at, id)
   WHERE voided_at IS NULL AND registered_at IS NULL;
 
 CALL create_customer_record_policies('sales');

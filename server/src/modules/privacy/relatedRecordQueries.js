@@ -4,8 +4,8 @@ import { selectMatchSummary } from '../duplicates/selectMatchSummary.js';
 const MAX_RELATED_RECORD_COUNT = 50;
 
 /**
- * For staff: the other visible records with the prospect's phone or e-mail. Its closed duplicates
- * are left out, because they are erased with it.
+ * For staff: the other visible records with the prospect's phone or e-mail and no request yet.
+ * Its closed duplicates are left out, because they are erased with it.
  */
 export const listVisibleRelatedRecords = (transaction, prospectId) =>
   transaction
@@ -14,9 +14,9 @@ export const listVisibleRelatedRecords = (transaction, prospectId) =>
       join.on(sql`other.phone = prospects.phone OR other.email = prospects.email`),
     )
     .select(selectMatchSummary)
-    .select('other.deletion_requested_at')
     .where('prospects.id', '=', prospectId)
     .where('other.id', '<>', prospectId)
+    .where('other.deletion_requested_at', 'is', null)
     .where('other.duplicate_of_id', 'is distinct from', prospectId)
     .orderBy('other.created_at')
     .limit(MAX_RELATED_RECORD_COUNT)

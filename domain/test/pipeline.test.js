@@ -27,7 +27,7 @@ describe('markWonSchema', () => {
     ['accepts a quote alone', { quote_id: ID }, []],
     ['accepts a model with an amount of zero', { model_id: ID, amount: 0 }, []],
     ['requires an amount with a used car', { used_car_id: ID, amount: '' }, ['amount']],
-    ['requires a car with an amount', { amount: '100' }, ['model_id']],
+    ['requires a car with an amount', { amount: '100' }, ['model_id', 'used_car_id']],
     ['rejects an amount beside a quote', { quote_id: ID, amount: '100' }, ['amount']],
     ['rejects two cars', { model_id: ID, used_car_id: ID, amount: '100' }, ['used_car_id']],
   ];

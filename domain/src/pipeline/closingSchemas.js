@@ -28,7 +28,10 @@ export const markWonSchema = z
       (field) => input[field],
     );
 
-    if (!carField) addFieldError('model_id', 'sold_car_required');
+    if (!carField) {
+      addFieldError('model_id', 'sold_car_required');
+      addFieldError('used_car_id', 'sold_car_required');
+    }
     if (conflictingField) addFieldError(conflictingField, 'invalid');
     if (input.quote_id && input.amount) addFieldError('amount', 'invalid');
     if (!input.quote_id && !input.amount) addFieldError('amount', 'required');

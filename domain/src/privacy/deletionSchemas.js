@@ -1,6 +1,8 @@
 import { idField, makeOptional, pageQuerySchema } from '../validation/fields.js';
 import { z } from '../validation/zod.js';
 
+export const DELETION_STATES = ['pending', 'done'];
+
 export const createDeletionRequestSchema = z.object({
   id: idField.optional(),
   subject_kind: z.enum(['user', 'prospect']),
@@ -8,7 +10,7 @@ export const createDeletionRequestSchema = z.object({
 });
 
 export const deletionRequestListQuerySchema = pageQuerySchema.extend({
-  state: z.enum(['pending', 'done']).optional(),
+  state: z.enum(DELETION_STATES).optional(),
   subject_id: idField.optional(),
 });
 

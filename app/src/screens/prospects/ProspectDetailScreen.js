@@ -16,6 +16,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useProspect } from '../../hooks/useProspect';
 import { getCustomerName } from '../../utils/getCustomerName';
 import { getQueryRecord } from '../../utils/getQueryRecord';
+import { ProspectMenu } from '../pipeline/ProspectMenu';
 import { ProspectHero } from './ProspectHero';
 import { ProspectSections } from './ProspectSections';
 
@@ -57,6 +58,7 @@ export const ProspectDetailScreen = ({ navigation, route }) => {
           onPress={() => handleContact('email')}
         />
       )}
+      <ProspectMenu prospect={prospect} />
     </>
   );
 

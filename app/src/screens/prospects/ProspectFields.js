@@ -10,6 +10,7 @@ import { TextField } from '../../components/forms/TextField';
 import { Column } from '../../components/layout/Column';
 import { usePermission } from '../../contexts/AuthContext';
 import { useTeamMembers } from '../../hooks/useTeamMembers';
+import { DuplicateWarning } from '../pipeline/DuplicateWarning';
 import { ConsentField } from './ConsentField';
 import { FleetCustomerField } from './FleetCustomerField';
 import { ModelInterestField } from './ModelInterestField';
@@ -46,6 +47,7 @@ export const ProspectFields = ({ form, prospect }) => {
       />
       <Column gap="xs">
         <PhoneField {...getFieldProps('phone')} placeholder={t('common.optional')} />
+        <DuplicateWarning control={control} field="phone" prospectId={prospect?.id} />
       </Column>
       <Column gap="xs">
         <EmailField
@@ -53,6 +55,7 @@ export const ProspectFields = ({ form, prospect }) => {
           placeholder={t('common.optional')}
           returnKeyType="done"
         />
+        <DuplicateWarning control={control} field="email" prospectId={prospect?.id} />
       </Column>
       <ChoiceField
         {...getFieldProps('source')}

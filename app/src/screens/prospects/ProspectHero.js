@@ -4,6 +4,7 @@ import { AppText } from '../../components/common/AppText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getCustomerName } from '../../utils/getCustomerName';
 import { joinDetails } from '../../utils/joinDetails';
+import { ProspectActions } from '../pipeline/ProspectActions';
 import { StatusProgress } from './StatusProgress';
 
 export const ProspectHero = ({ prospect, hasName }) => {
@@ -27,6 +28,7 @@ export const ProspectHero = ({ prospect, hasName }) => {
         </View>
       )}
       <StatusProgress prospect={prospect} />
+      <ProspectActions prospect={prospect} />
     </>
   );
 };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
 import { TwoColumns } from '../../components/layout/TwoColumns';
 import { useLayout } from '../../hooks/useLayout';
+import { ProspectOutcomeSection } from '../pipeline/ProspectOutcomeSection';
 import { ProspectQuotesSection } from '../quotes/ProspectQuotesSection';
 import { ProspectCarsSection } from '../stock/ProspectCarsSection';
 import { NextStepsSection } from './NextStepsSection';
@@ -30,6 +31,7 @@ export const ProspectSections = ({ query, isEditable, followUp }) => {
       <TwoColumns
         start={
           <>
+            <ProspectOutcomeSection prospect={prospect} />
             <NextStepsSection
               prospect={prospect}
               isLoading={query.isPartial && query.isFetching}

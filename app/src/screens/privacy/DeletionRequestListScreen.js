@@ -1,0 +1,46 @@
+import { DELETION_STATES } from '@showlane/domain/privacy/deletionSchemas';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/common/RowGroup';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { useDeletionRequestList } from '../../hooks/useDeletionRequests';
+import { DeletionRequestRow } from './DeletionRequestRow';
+
+export const DeletionRequestListScreen = () => {
+  const { t } = useTranslation();
+  const [state, setState] = useState('pending');
+  const query = useDeletionRequestList(state);
+
+  const stateControl = (
+    <SegmentedControl
+      options={DELETION_STATES.map((value) => ({ value, label: t(`privacy.states.${value}`) }))}
+      value={state}
+      onChange={setState}
+    />
+  );
+
+  return (
+    <Screen title={t('privacy.queueTitle')} hero={stateControl} offlineBehaviour="blocked">
+      <PagedList
+        query={query}
+        columnCount={1}
+        renderItem={(request) => (
+          <RowGroup>
+            <DeletionRequestRow request={request} />
+          </RowGroup>
+        )}
+        emptyState={
+          <EmptyState
+            icon={ShieldCheck}
+            title={t(`privacy.empty.${state}.title`)}
+            message={t(`privacy.empty.${state}.message`)}
+          />
+        }
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardListSkeleton } from '../../components/feedback/CardListSkeleton';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { TwoColumns } from '../../components/layout/TwoColumns';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
+import { useDeletionRequest, useProcessDeletionRequest } from '../../hooks/useDeletionRequests';
+import { getQueryRecord } from '../../utils/getQueryRecord';
+import { DeletionActionBar } from './DeletionActionBar';
+import { DeletionEffects } from './DeletionEffects';
+import { DeletionRequestDetails } from './DeletionRequestDetails';
+import { DeletionRequestHero } from './DeletionRequestHero';
+import { NetworkRecordsSection } from './NetworkRecordsSection';
+import { SuccessorSection } from './SuccessorSection';
+
+export const DeletionRequestScreen = ({ route, navigation }) => {
+  const { requestId } = route.params;
+  const { t } = useTranslation();
+  const query = useDeletionRequest(requestId);
+  const mutation = useProcessDeletionRequest(requestId);
+  const confirmErasure = useConfirmedMutation(mutation);
+  const [chosenSuccessorId, setChosenSuccessorId] = useState(null);
+
+  const request = getQueryRecord(query);
+  const isPending = request?.state === 'pending';
+  const successorId = chosenSuccessorId ?? request?.successors?.[0]?.id;
+
+  const handleErasePress = () =>
+    confirmErasure({
+      question: {
+        title: t('privacy.confirmErasureTitle', { name: request.subject_name }),
+        message: t(`privacy.confirmErasureMessages.${request.subject_kind}`),
+        confirmLabel: t('privacy.eraseForGood'),
+        isDestructive: true,
+      },
+      variables: successorId,
+      successMessage: t('privacy.erasureDone'),
+      onSuccess: navigation.goBack,
+    });
+
+  const footer = isPending && (
+    <DeletionActionBar
+      label={t('privacy.eraseNow')}
+      isBusy={mutation.isPending}
+      onPress={handleErasePress}
+    />
+  );
+
+  const renderReview = () => (
+    <>
+      {request.related_records?.length > 0 && <NetworkRecordsSection request={request} />}
+      {isPending && request.open_prospect_count > 0 && (
+        <SuccessorSection
+          request={request}
+          successorId={successorId}
+          onSelect={setChosenSuccessorId}
+        />
+      )}
+      <DeletionRequestDetails request={request} />
+    </>
+  );
+
+  return (
+    <ScrollScreen
+      title={t('privacy.request')}
+      hero={request && <DeletionRequestHero request={request} />}
+      footer={footer}
+      offlineBehaviour="blocked"
+      onRefresh={query.refetch}
+    >
+      <QueryContent query={query} skeleton={<CardListSkeleton cardCount={3} />}>
+        {() => (
+          <TwoColumns
+            start={renderReview()}
+            end={isPending && <DeletionEffects subjectKind={request.subject_kind} />}
+          />
+        )}
+      </QueryContent>
+    </ScrollScreen>
+  );
+};

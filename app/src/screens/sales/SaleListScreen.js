@@ -1,0 +1,68 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterPills } from '../../components/common/FilterPills';
+import { CardListSkeleton } from '../../components/feedback/CardListSkeleton';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { PagedList } from '../../components/layout/PagedList';
+import { Screen } from '../../components/layout/Screen';
+import { useCurrentUser } from '../../contexts/AuthContext';
+import { useSaleList } from '../../hooks/useSales';
+import { getCustomerName } from '../../utils/getCustomerName';
+import { getUserName } from '../../utils/getUserName';
+import { joinDetails } from '../../utils/joinDetails';
+import { SaleCard } from './SaleCard';
+
+const FILTERS = ['awaiting', 'registered', 'all'];
+
+export const SaleListScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const [filter, setFilter] = useState(route.params?.filter ?? 'awaiting');
+  const query = useSaleList(filter === 'all' ? undefined : filter);
+  const awaitingCount = useSaleList('awaiting').data?.pages[0].awaiting_registration_count;
+
+  const filterOptions = FILTERS.map((value) => ({
+    value,
+    label: t(`sales.filters.${value}`),
+    count: value === 'awaiting' ? awaitingCount : undefined,
+  }));
+
+  const renderSale = (sale) => (
+    <SaleCard
+      sale={sale}
+      title={getCustomerName(sale.prospect_name)}
+      caption={joinDetails(sale.title, sale.user_id !== user.id && getUserName(sale.user_name))}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('sales.title')}
+      offlineBehaviour="blocked"
+      hero={
+        <FilterPills
+          label={t('sales.registration')}
+          options={filterOptions}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+    >
+      <PagedList
+        key={filter}
+        query={query}
+        renderItem={renderSale}
+        skeleton={<CardListSkeleton leading="vehicle" />}
+        emptyState={
+          <EmptyState
+            icon={filter === 'all' ? Trophy : BadgeCheck}
+            title={t(`sales.empty.${filter}.title`)}
+            message={t(`sales.empty.${filter}.message`)}
+          />
+        }
+      />
+    </Screen>
+  );
+};

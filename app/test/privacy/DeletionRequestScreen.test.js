@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { calculateDeletionDeadlines } from '@showlane/domain/privacy/deletionDeadlines';
+import { screen } from '@testing-library/react-native';
+import { FakeApiError } from '../support/fakeApiErrors';
+import { pressButton, pressControl, renderSignedInApp } from '../support/renderApp';
+import { startFakeApi } from '../support/startFakeApi';
+
+const PROCESS_ROUTE = 'POST /deletion-requests/:id/process';
+
+const REQUEST = {
+  id: randomUUID(),
+  subject_kind: 'user',
+  subject_name: 'Maya Doyle',
+  org_name: 'Aurel Northgate',
+  state: 'pending',
+  requested_at: new Date(),
+  ...calculateDeletionDeadlines(new Date()),
+  open_prospect_count: 4,
+  successors: [
+    { id: randomUUID(), name: 'Orla Brennan', role: 'manager' },
+    { id: randomUUID(), name: 'Conor Walsh', role: 'sales' },
+  ],
+};
+
+async function openRequest(handleProcessRequest = () => ({ ...REQUEST, state: 'done' })) {
+  const fakeApi = await startFakeApi();
+  fakeApi.setHandler('GET /deletion-requests', () => ({ items: [REQUEST], next_cursor: null }));
+  fakeApi.setHandler('GET /deletion-requests/:id', () => REQUEST);
+  fakeApi.setHandler(PROCESS_ROUTE, handleProcessRequest);
+
+  await renderSignedInApp(fakeApi, { email: 'admin@showlane.test' });
+  await pressControl('tab', 'More');
+  await pressButton(/^Deletion requests/);
+  await pressButton(/Maya Doyle/);
+  return fakeApi;
+}
+
+describe('DeletionRequestScreen', () => {
+  it('sends the chosen successor', async () => {
+    const fakeApi = await openRequest();
+    await pressControl('radio', /Conor Walsh/);
+
+    await pressButton('Erase now');
+    await pressButton('Erase for good');
+
+    await screen.findByText('Their data has been erased.');
+    expect(fakeApi.listRequests(PROCESS_ROUTE)).toMatchObject([
+      { body: { successor_id: REQUEST.successors[1].id } },
+    ]);
+  });
+
+  it('shows the error and stays open when processing fails', async () => {
+    await openRequest(() => {
+      throw new FakeApiError(503, 'service_unavailable');
+    });
+
+    await pressButton('Erase now');
+    await pressButton('Erase for good');
+
+    expect(await screen.findByText(/unavailable for a moment/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Erase now' })).toBeVisible();
+  });
+});

@@ -12,16 +12,16 @@ import {
 
 const REPORT_CACHE_TIME_MS = 10 * 60 * 1000;
 
-// A report without data may have been cancelled, and must not start again by itself.
-const hasData = (query) => query.state.data !== undefined;
+// A cancelled report stays pending, and must not start again by itself.
+const hasSettled = (query) => query.state.status !== 'pending';
 
 /** Adds `isCancelled`, `cancelReport` and `rerunReport`. Cancelling stops the server's work too. */
 function useCancellableReport(options) {
   const queryClient = useQueryClient();
   const query = useQuery({
     gcTime: REPORT_CACHE_TIME_MS,
-    refetchOnWindowFocus: hasData,
-    refetchOnReconnect: hasData,
+    refetchOnWindowFocus: hasSettled,
+    refetchOnReconnect: hasSettled,
     meta: { ignoresWrites: true },
     ...options,
   });

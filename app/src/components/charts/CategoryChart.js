@@ -50,11 +50,11 @@ function plotPoints(points, width) {
  * The scales, labels and text alternative that ColumnChart and LineChart share. Each of `points`
  * is `{ key, label, value, valueLabel }`. When the labels do not fit, the chart scrolls from its end.
  */
-export const CategoryChart = ({ title, points, renderPlot }) => {
+export const CategoryChart = ({ title, points, renderPlot, labelGap = 0 }) => {
   const scrollRef = useRef(null);
   const [availableWidth, setAvailableWidth] = useState(0);
   const labelLengths = points.flatMap(({ label, valueLabel }) => [label.length, valueLabel.length]);
-  const minWidth = points.length * Math.max(...labelLengths) * LABEL_CHARACTER_WIDTH;
+  const minWidth = points.length * (Math.max(...labelLengths) * LABEL_CHARACTER_WIDTH + labelGap);
   const width = Math.max(availableWidth, minWidth);
   const plot = plotPoints(points, width);
 

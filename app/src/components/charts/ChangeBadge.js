@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Badge } from '../common/Badge';
 
+// Growth from almost nothing gives a percentage that says little and does not fit.
+const MAX_CHANGE = 999;
+
 /** "+8%" or "−3 pts", green when that is an improvement. Hidden with nothing to compare. */
 export const ChangeBadge = ({ metric, value, previousValue }) => {
   const { t } = useTranslation();
@@ -17,11 +20,10 @@ export const ChangeBadge = ({ metric, value, previousValue }) => {
       : formatPercent(size);
   if (change === 0) return <Badge label={label} />;
 
+  const signedLabel =
+    change > MAX_CHANGE
+      ? t('metricUnits.above', { value: formatPercent(MAX_CHANGE) })
+      : `${change > 0 ? '+' : '−'}${label}`;
   const isImprovement = isLowerBetter(metric) ? change < 0 : change > 0;
-  return (
-    <Badge
-      label={`${change > 0 ? '+' : '−'}${label}`}
-      tone={isImprovement ? 'success' : 'danger'}
-    />
-  );
+  return <Badge label={signedLabel} tone={isImprovement ? 'success' : 'danger'} />;
 };

@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '../../components/common/AppIcon';
@@ -18,15 +17,17 @@ export const Breadcrumb = ({ path, onSelect }) => {
   return (
     <View role="navigation" aria-label={t('reports.breadcrumb')} style={styles.trail}>
       {path.slice(0, -1).map(({ id }, index) => (
-        <Fragment key={id}>
-          <Touchable role="link" onPress={() => onSelect(index)} style={styles.item}>
-            <AppText colour="secondary">{labels[index]}</AppText>
-          </Touchable>
+        <Touchable key={id} role="link" onPress={() => onSelect(index)} style={styles.item}>
+          <AppText colour="secondary" style={styles.label}>
+            {labels[index]}
+          </AppText>
           <AppIcon icon={ChevronRight} size="small" colour="secondary" />
-        </Fragment>
+        </Touchable>
       ))}
       <View style={styles.item}>
-        <AppText variant="label">{labels.at(-1)}</AppText>
+        <AppText variant="label" style={styles.label}>
+          {labels.at(-1)}
+        </AppText>
       </View>
     </View>
   );
@@ -41,10 +42,11 @@ const styles = StyleSheet.create({
     marginVertical: -SPACING.sm,
   },
   item: {
-    minHeight: TOUCH_TARGET_SIZE,
-    minWidth: TOUCH_TARGET_SIZE,
-    maxWidth: '100%',
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    gap: SPACING.xs,
+    minHeight: TOUCH_TARGET_SIZE,
+    maxWidth: '100%',
   },
+  label: { flexShrink: 1 },
 });

@@ -2,12 +2,13 @@ import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { KpiGridSkeleton } from '../../components/charts/KpiGridSkeleton';
+import { Card } from '../../components/common/Card';
 import { LinkButton } from '../../components/common/LinkButton';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
-import { CardListSkeleton } from '../../components/feedback/CardListSkeleton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
+import { SkeletonBlock } from '../../components/feedback/SkeletonBlock';
 import { Column } from '../../components/layout/Column';
 import { useColours } from '../../contexts/ThemeContext';
 
@@ -25,7 +26,12 @@ const RunningReport = ({ onCancel }) => {
         />
       </RowGroup>
       <KpiGridSkeleton />
-      <CardListSkeleton cardCount={3} />
+      <Card>
+        <Column>
+          <SkeletonBlock width="40%" height={16} />
+          <SkeletonBlock height={160} />
+        </Column>
+      </Card>
     </Column>
   );
 };

@@ -13,7 +13,7 @@ import { DashboardCharts } from './DashboardCharts';
 import { RelatedReports } from './RelatedReports';
 import { TrendCard } from './TrendCard';
 
-const FIGURE_METRICS = [...HEADLINE_METRICS, 'sales_amount', 'prospect_count'];
+const VOLUME_METRICS = ['sales_amount', 'prospect_count'];
 
 const hasHistory = ({ totals, previous, months }) =>
   [totals, previous, ...months].some((figures) => hasFigures(figures, KPI_METRICS));
@@ -36,7 +36,7 @@ export const DashboardScreen = () => {
     }
     return (
       <>
-        <KpiGrid metrics={FIGURE_METRICS} report={report} columnCount={isWide ? 3 : 2} />
+        <KpiGrid metrics={HEADLINE_METRICS} report={report} columnCount={isWide ? 4 : 2} />
         <TrendCard
           title={t('reports.dashboard.salesByMonth')}
           caption={t('reports.dashboard.salesSplit', {
@@ -47,6 +47,7 @@ export const DashboardScreen = () => {
           months={report.months}
         />
         <RankingSection report={report} metric="sales_count" onOpen={drillDown.openChild} />
+        <KpiGrid metrics={VOLUME_METRICS} report={report} />
         <DashboardCharts report={report} />
         <RelatedReports subject={report.path.at(-1)} onOpenReport={drillDown.openRelatedReport} />
       </>

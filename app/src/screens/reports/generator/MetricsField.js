@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { ChipGroup } from '../../../components/common/ChipGroup';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
+import { Column } from '../../../components/layout/Column';
 
 /** Picks the report's metrics. Their order of selection is the order of the table's columns. */
 export const MetricsField = ({ control }) => {
@@ -14,20 +15,22 @@ export const MetricsField = ({ control }) => {
 
   return (
     <FieldFrame label={t('reports.generator.metrics')} error={fieldState.error} focusRef={ref}>
-      {Object.entries(GENERATOR_METRICS).map(([topic, metrics]) => (
-        <View key={topic}>
-          <AppText variant="caption" colour="secondary">
-            {t(`reports.generator.topics.${topic}`)}
-          </AppText>
-          <ChipGroup
-            isMultiple
-            label={t(`reports.generator.topics.${topic}`)}
-            options={metrics.map((metric) => ({ value: metric, label: t(`metrics.${metric}`) }))}
-            value={value}
-            onChange={onChange}
-          />
-        </View>
-      ))}
+      <Column>
+        {Object.entries(GENERATOR_METRICS).map(([topic, metrics]) => (
+          <View key={topic}>
+            <AppText variant="caption" colour="secondary">
+              {t(`reports.generator.topics.${topic}`)}
+            </AppText>
+            <ChipGroup
+              isMultiple
+              label={t(`reports.generator.topics.${topic}`)}
+              options={metrics.map((metric) => ({ value: metric, label: t(`metrics.${metric}`) }))}
+              value={value}
+              onChange={onChange}
+            />
+          </View>
+        ))}
+      </Column>
     </FieldFrame>
   );
 };

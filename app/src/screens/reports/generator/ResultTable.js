@@ -1,7 +1,11 @@
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
+import { IconLabel } from '../../../components/common/IconLabel';
+import { Column } from '../../../components/layout/Column';
 import { TOUCH_TARGET_SIZE } from '../../../constants/layout';
 import { SPACING } from '../../../constants/theme';
 import { useColours } from '../../../contexts/ThemeContext';
@@ -10,7 +14,7 @@ import { getRowName } from '../getRowName';
 import { SortButton } from '../SortButton';
 
 const ROW_HEIGHT = 48;
-const MIN_COLUMN_WIDTH = 64;
+const MIN_COLUMN_WIDTH = 56;
 const MAX_HEADING_WIDTH = 128;
 
 // Every cell has one height, so that the fixed names line up with the scrolling figures.
@@ -24,6 +28,8 @@ const Cell = ({ style, children }) => {
 export const ResultTable = ({ level, metrics, rows, totals, sort, onToggleSort }) => {
   const { t } = useTranslation();
   const { formatMetric } = useMetricFormatters();
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
   const totalsRow = { ...totals, id: 'totals', name: t('reports.generator.total') };
   const tableRows = [totalsRow, ...rows];
   const getVariant = (row) => (row === totalsRow ? 'label' : 'body');
@@ -58,36 +64,43 @@ export const ResultTable = ({ level, metrics, rows, totals, sort, onToggleSort }
   );
 
   return (
-    <Card isPadded={false} style={styles.table}>
-      <View style={styles.names}>
-        <Cell style={styles.headingCell}>
-          <AppText variant="captionStrong" colour="secondary">
-            {t(`reports.levels.${level}`)}
-          </AppText>
-        </Cell>
-        {tableRows.map((row) => (
-          <Cell key={row.id}>
-            <AppText variant={getVariant(row)} numberOfLines={2}>
-              {getRowName(row)}
+    <Column gap="sm">
+      {Math.floor(contentWidth) > Math.ceil(viewportWidth) && (
+        <IconLabel icon={MoveHorizontal} label={t('reports.generator.swipeHint')} />
+      )}
+      <Card isPadded={false} style={styles.table}>
+        <View style={styles.names}>
+          <Cell style={styles.headingCell}>
+            <AppText variant="captionStrong" colour="secondary">
+              {t(`reports.levels.${level}`)}
             </AppText>
           </Cell>
-        ))}
-      </View>
-      <ScrollView
-        horizontal
-        persistentScrollbar
-        bounces={false}
-        contentContainerStyle={styles.columns}
-      >
-        {metrics.map(renderColumn)}
-      </ScrollView>
-    </Card>
+          {tableRows.map((row) => (
+            <Cell key={row.id}>
+              <AppText variant={getVariant(row)} numberOfLines={2}>
+                {getRowName(row)}
+              </AppText>
+            </Cell>
+          ))}
+        </View>
+        <ScrollView
+          horizontal
+          persistentScrollbar
+          bounces={false}
+          onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+          onContentSizeChange={(width) => setContentWidth(width)}
+          contentContainerStyle={styles.columns}
+        >
+          {metrics.map(renderColumn)}
+        </ScrollView>
+      </Card>
+    </Column>
   );
 };
 
 const styles = StyleSheet.create({
-  table: { flexDirection: 'row', paddingHorizontal: SPACING.lg },
-  names: { width: '30%' },
+  table: { flexDirection: 'row', paddingHorizontal: SPACING.md },
+  names: { width: '28%' },
   columns: { flexGrow: 1 },
   column: { flexGrow: 1, minWidth: MIN_COLUMN_WIDTH },
   cell: { justifyContent: 'center', borderTopWidth: 1 },

@@ -8,11 +8,12 @@ import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { SPACING } from '../../../constants/theme';
 import { useMetricFormatters } from '../../../hooks/useMetricFormatters';
+import { getBenchmarkWording } from './getBenchmarkWording';
 
 // Leaves room after the longer of two durations, which have no natural maximum.
 const DURATION_SCALE = 1.25;
 
-export const ProcessMetricRow = ({ metric, report, benchmarkName }) => {
+export const ProcessMetricRow = ({ metric, report }) => {
   const { t } = useTranslation();
   const { formatMetric } = useMetricFormatters();
   const value = report.totals[metric];
@@ -41,7 +42,7 @@ export const ProcessMetricRow = ({ metric, report, benchmarkName }) => {
         <Row>
           <AppText colour="secondary" style={styles.text}>
             {t('reports.process.benchmark', {
-              name: benchmarkName,
+              ...getBenchmarkWording(report.benchmark),
               value: formatMetric(metric, benchmarkValue),
             })}
           </AppText>

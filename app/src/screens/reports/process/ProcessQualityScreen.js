@@ -7,7 +7,6 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Grid } from '../../../components/layout/Grid';
 import { Section } from '../../../components/layout/Section';
 import { useLayout } from '../../../hooks/useLayout';
-import { useMetricFormatters } from '../../../hooks/useMetricFormatters';
 import { DrillDownScreen } from '../DrillDownScreen';
 import { useDrillDown } from '../useDrillDown';
 import { ProcessMetricRow } from './ProcessMetricRow';
@@ -17,7 +16,7 @@ import { WeakestAreaList } from './WeakestAreaList';
 
 export const ProcessQualityScreen = () => {
   const { t } = useTranslation();
-  const { formatPeriod } = useMetricFormatters();
+
   const { isWide } = useLayout();
   const drillDown = useDrillDown('process-quality');
 
@@ -31,22 +30,17 @@ export const ProcessQualityScreen = () => {
         />
       );
     }
-    const benchmarkName = report.benchmark.name ?? formatPeriod(report.benchmark);
+
     const hasRows = report.rows.length > 0;
     return (
       <>
-        {report.weakest && <WeakestAreaCard report={report} benchmarkName={benchmarkName} />}
+        {report.weakest && <WeakestAreaCard report={report} />}
         <RaiseFlagButton subject={report.path.at(-1)} area={report.weakest?.metric} />
         <Grid columnCount={isWide && hasRows ? 2 : 1}>
           <Section title={t('reports.process.areas')}>
             <RowGroup>
               {PROCESS_METRICS.map((metric) => (
-                <ProcessMetricRow
-                  key={metric}
-                  metric={metric}
-                  report={report}
-                  benchmarkName={benchmarkName}
-                />
+                <ProcessMetricRow key={metric} metric={metric} report={report} />
               ))}
             </RowGroup>
           </Section>

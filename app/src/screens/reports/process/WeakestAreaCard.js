@@ -6,15 +6,16 @@ import { Card } from '../../../components/common/Card';
 import { IconTile } from '../../../components/common/IconTile';
 import { Row } from '../../../components/layout/Row';
 import { useMetricFormatters } from '../../../hooks/useMetricFormatters';
+import { getBenchmarkWording } from './getBenchmarkWording';
 
-export const WeakestAreaCard = ({ report, benchmarkName }) => {
+export const WeakestAreaCard = ({ report }) => {
   const { t } = useTranslation();
   const { formatMetric } = useMetricFormatters();
   const { metric, is_behind: isBehind } = report.weakest;
   const comparison = t('reports.process.comparison', {
     value: formatMetric(metric, report.totals[metric]),
     benchmark: formatMetric(metric, report.benchmark[metric]),
-    name: benchmarkName,
+    ...getBenchmarkWording(report.benchmark),
   });
 
   return (

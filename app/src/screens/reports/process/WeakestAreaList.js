@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { Section } from '../../../components/layout/Section';
 import { useMetricFormatters } from '../../../hooks/useMetricFormatters';
-import { DrillDownRow } from '../DrillDownRow';
+import { canOpenRow } from '../canOpenRow';
+import { getRowName } from '../getRowName';
 
 /** Names the area in which each row falls furthest behind the report's subject. */
 export const WeakestAreaList = ({ report, onOpen }) => {
@@ -27,7 +29,14 @@ export const WeakestAreaList = ({ report, onOpen }) => {
     <Section title={t(`reports.rowLevels.${report.row_level}`)}>
       <RowGroup>
         {report.rows.map((row) => (
-          <DrillDownRow key={row.id} row={row} onOpen={onOpen} {...describeRow(row)} />
+          <ListRow
+            key={row.id}
+            title={getRowName(row)}
+            hasChevron={canOpenRow(row)}
+            disabled={!canOpenRow(row)}
+            onPress={() => onOpen(row)}
+            {...describeRow(row)}
+          />
         ))}
       </RowGroup>
     </Section>

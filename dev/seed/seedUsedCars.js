@@ -9,6 +9,8 @@ import { generateUsedCar, roundToFifty } from './usedCarModels.js';
 
 const PURCHASED_STOCK_COUNT = 9;
 const RESERVED_COUNT = 2;
+const UNAPPRAISED_COUNT = 2;
+const APPRAISAL_TO_OFFER_RATIO = 1.04;
 const PAINTS = ['#ECEEF0', '#17181C', '#5B6570', '#B8BEC6', '#1F4E9C', '#C1272D', '#2F5D50'];
 
 const generateVin = (prefix) =>
@@ -39,6 +41,7 @@ const buildTradeIn = (context, history) =>
   buildUsedCar(context, history.dealer, history.tradeIn, {
     trade_in_prospect_id: history.id,
     trade_in_offer: history.tradeIn.value,
+    appraisal: roundToFifty(history.tradeIn.value * APPRAISAL_TO_OFFER_RATIO),
     created_at: history.quote.createdAt,
     ...(isWon(history)
       ? { arrived_at: history.outcome.closedAt }
@@ -77,8 +80,23 @@ function buildInventory(context, dealer) {
       status: 'reserved',
       reserved_prospect_id: id,
     }));
+  const unappraisedCars = histories
+    .filter(
+      ({ outcome, quote, tradeIn, activities }) =>
+        !outcome && !quote && !tradeIn && activities[0]?.isDone,
+    )
+    .slice(-UNAPPRAISED_COUNT)
+    .map(({ id }) => ({
+      ...buildPurchasedCar(context, dealer, -1),
+      status: 'appraised',
+      appraisal: null,
+      asking: null,
+      trade_in_prospect_id: id,
+    }));
+
   return [
     ...soldCars,
+    ...unappraisedCars,
     ...reservedCars,
     ...unsoldTradeIns.map((history) => buildTradeIn(context, history)),
     ...times(PURCHASED_STOCK_COUNT, () => buildPurchasedCar(context, dealer, -pickInteger(1, 110))),

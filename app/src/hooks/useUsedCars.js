@@ -95,7 +95,9 @@ export const useReleaseUsedCar = (id) => useUsedCarMutation((api) => releaseUsed
 export function useSaveUsedCarEdits(car) {
   const [initialCar] = useState(car);
   const { mutateAsync, error } = useUpdateUsedCar(car.id);
-  const knownCar = error?.code === 'edit_conflict' ? error.details.record : initialCar;
+  const latestCar = error?.code === 'edit_conflict' ? error.details.record : initialCar;
+  // A stale status never overwrites: that would undo a reservation or a sale.
+  const knownCar = { ...latestCar, status: initialCar.status };
 
   const saveEdits = (values) => {
     const changes = pickBy(values, (value, field) => value !== initialCar[field]);

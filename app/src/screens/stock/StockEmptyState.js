@@ -12,13 +12,12 @@ export const StockEmptyState = ({ filters, statusOptions, addAction, onFiltersCh
     return (
       <EmptyState
         icon={Car}
-        title={t('stock.list.noneUnderStatus', { status: t(`stock.statuses.${filters.status}`) })}
-        message={t('stock.list.carsUnderStatus', {
-          count: matchingOption.count,
-          status: matchingOption.label,
+        title={t(filters.search_text ? 'stock.list.noMatchingCars' : 'stock.list.noCars', {
+          cars: t(`stock.list.cars.${filters.status}`),
         })}
+
         action={{
-          label: t('stock.list.showStatus', { status: matchingOption.label }),
+          label: t('stock.list.showCars', { cars: t(`stock.list.cars.${matchingOption.value}`) }),
           variant: 'secondary',
           onPress: () => onFiltersChange({ status: matchingOption.value }),
         }}

@@ -7,11 +7,14 @@ import {
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import { useTranslation } from 'react-i18next';
+import { DetailRow } from '../../../components/common/DetailRow';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { OfflineBanner } from '../../../components/feedback/OfflineBanner';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { useToast } from '../../../contexts/ToastContext';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useFormatMileage } from '../../../hooks/useFormatMileage';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useSaveUsedCarEdits } from '../../../hooks/useUsedCars';
 import { joinDetails } from '../../../utils/joinDetails';
 import { PriceField, toAmountText } from '../PriceField';
@@ -25,6 +28,7 @@ const FORM_BY_PURPOSE = {
 /** Asks for the amounts of one step. `purpose` is "appraisal", "offer" or "stocking". */
 export const PriceSheet = ({ car, purpose, onClose }) => {
   const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
   const formatMileage = useFormatMileage();
   const showToast = useToast();
   const { saveEdits } = useSaveUsedCarEdits(car);
@@ -52,6 +56,11 @@ export const PriceSheet = ({ car, purpose, onClose }) => {
       onClose={onClose}
     >
       <OfflineBanner behaviour="blocked" />
+      {car.appraisal && purpose !== 'appraisal' && (
+        <RowGroup>
+          <DetailRow label={t('stock.fields.appraisal')} value={formatPrice(car.appraisal)} />
+        </RowGroup>
+      )}
       {fieldNames.map((name) => (
         <PriceField key={name} control={form.control} name={name} returnKeyType="done" />
       ))}

@@ -45,7 +45,7 @@ const EditForm = ({ car, onSaved }) => {
       {canManageStock && (
         <StockTermFields
           control={form.control}
-          statuses={car.status === 'sold' ? [] : USED_CAR_STATUSES}
+          statuses={form.formState.defaultValues.status === 'sold' ? [] : USED_CAR_STATUSES}
         />
       )}
     </FormScreen>

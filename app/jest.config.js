@@ -4,7 +4,6 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   '@sentry',
-  '@shopify/flash-list',
   'standard-navigation',
   'lucide-react-native',
   'color',

@@ -21,12 +21,4 @@ jest.mock('axios', () => {
   return axios;
 });
 
-// Nothing is laid out under Jest, so FlashList is given the size of a phone.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
-}));
-
 configure({ asyncUtilTimeout: 15_000 });

@@ -1,6 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import chunk from 'lodash/chunk';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { useColours } from '../../contexts/ThemeContext';
@@ -9,11 +10,10 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { listPageItems } from '../../services/api/paging';
 import { LinkButton } from '../common/LinkButton';
 import { QueryFallback } from '../feedback/QueryFallback';
+import { Grid } from './Grid';
 
-const CELL_PADDING = SPACING.md / 2;
-
-// By default FlashList holds its position, which would hide a record added at the top.
-const SCROLL_ANCHORING = { disabled: true };
+// The visible rows, and one screenful on each side.
+const MOUNTED_SCREEN_COUNT = 3;
 
 const NextPageStatus = ({ query }) => {
   const { t } = useTranslation();
@@ -40,37 +40,41 @@ export const PagedList = ({
 }) => {
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
+  const cellsPerRow = columnCount ?? (isWide ? 2 : 1);
   const refreshControl = useRefreshControl(query.refetch);
 
   const handleEndReached = () => {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
   };
 
+  const renderRow = ({ item: rowItems }) => (
+    <Grid columnCount={cellsPerRow}>
+      {rowItems.map((item) => (
+        <Fragment key={item.id}>{renderItem(item)}</Fragment>
+      ))}
+    </Grid>
+  );
+
   return (
-    <FlashList
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
-      numColumns={columnCount ?? (isWide ? 2 : 1)}
-      ListHeaderComponent={header ? <View style={styles.cell}>{header}</View> : null}
-      ListEmptyComponent={
-        <View style={styles.cell}>
-          {items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
-        </View>
-      }
+    <FlatList
+      // Rows are built here because changing numColumns would remount the list on rotation.
+      data={chunk(items, cellsPerRow)}
+      keyExtractor={([firstItem]) => firstItem.id}
+      renderItem={renderRow}
+      ListHeaderComponent={header || null}
+      ListEmptyComponent={items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
       ListFooterComponent={<NextPageStatus query={query} />}
       onEndReached={handleEndReached}
+      windowSize={MOUNTED_SCREEN_COUNT}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + insets.bottom }]}
+      contentContainerStyle={[styles.content, { paddingBottom: SPACING.xs + insets.bottom }]}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: SPACING.lg - CELL_PADDING },
-  cell: { flexGrow: 1, padding: CELL_PADDING },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
   spinner: { padding: SPACING.lg },
 });

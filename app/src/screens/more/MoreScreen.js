@@ -1,6 +1,7 @@
 import { hasPermission } from '@showlane/domain/accounts/permissions';
 import groupBy from 'lodash/groupBy';
 import { useTranslation } from 'react-i18next';
+import { BrandLogo } from '../../components/branding/BrandLogo';
 import { Avatar } from '../../components/common/Avatar';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
@@ -36,7 +37,12 @@ export const MoreScreen = () => {
   );
 
   return (
-    <ScrollScreen title={t('tabs.MoreTab')} dismiss="none" hero={profileCard}>
+    <ScrollScreen
+      title={t('tabs.MoreTab')}
+      dismiss="none"
+      actions={<BrandLogo branding={user.branding} />}
+      hero={profileCard}
+    >
       {MENU_GROUPS.filter((group) => routesByGroup[group]).map((group) => (
         <Section key={group} title={t(`menuGroups.${group}`)}>
           <RowGroup>

@@ -33,6 +33,18 @@ export class AppDriver {
     await expect(this.getControl('tab', 'Today')).toBeVisible();
   }
 
+  async signOut() {
+    await this.openMenuItem('Settings');
+    await this.pressButton('Sign out');
+    await this.getControl('dialog', 'Sign out?').getByRole('button', { name: 'Sign out' }).click();
+    await expect(this.getControl('button', 'Sign in')).toBeVisible();
+  }
+
+  /** Waits until `text` is in the device's storage, where a restart will find it. */
+  waitUntilStored(text) {
+    return this.page.waitForFunction((value) => JSON.stringify(localStorage).includes(value), text);
+  }
+
   /** Sheets come last in the document, so the last visible match is the one in front. */
   getControl(role, name) {
     return this.page.getByRole(role, { name, exact: true }).filter({ visible: true }).last();
@@ -102,6 +114,15 @@ export class AppDriver {
   /** Leaves requests whose path starts with `pathPrefix` unanswered. */
   stallRequests(pathPrefix) {
     return this.#interceptRequests(pathPrefix, () => {});
+  }
+
+  /** Lets the next request to `requestPath` reach the server, and loses its reply. */
+  dropNextReply(requestPath) {
+    const handleRoute = async (route) => {
+      await route.fetch();
+      await route.abort();
+    };
+    return this.page.route(this.backend.url + requestPath, handleRoute, { times: 1 });
   }
 
   #interceptRequests(pathPrefix, handleRoute) {

@@ -15,16 +15,16 @@ export function renderApp(fakeApi, services = createFakeServices()) {
   return services;
 }
 
-/** Starts the app with a stored session, waits for its tabs, and returns the device's services. */
-export async function renderSignedInApp(
-  fakeApi,
-  { email = SALES_EMAIL, services = createFakeServices() } = {},
-) {
+export async function storeSession(fakeApi, services, email = SALES_EMAIL) {
   const user = fakeApi.getUser(email);
   const credentialStore = createCredentialStore(services);
   await credentialStore.writeTokens(fakeApi.issueTokens(user));
   await credentialStore.writeUser(user);
+}
 
+/** Starts the app with a stored session, waits for its tabs, and returns the device's services. */
+export async function renderSignedInApp(fakeApi, { email, services = createFakeServices() } = {}) {
+  await storeSession(fakeApi, services, email);
   renderApp(fakeApi, services);
   await screen.findByRole('tab', { name: 'Today' });
   return services;

@@ -1,4 +1,4 @@
-export const FAKE_CALENDAR_KEY = 'fake-calendar';
+const FAKE_CALENDAR_KEY = 'fake-calendar';
 
 const INITIAL_STATE = {
   permission: 'undetermined',

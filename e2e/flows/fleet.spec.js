@@ -79,8 +79,7 @@ test('booking a test drive from a prospect starts on their model and moves their
   const vehicle = await createVehicle(backend, user, { model_id: model.id });
   const prospect = await createProspect(user, { model_interest_id: model.id });
   await app.signIn(user);
-  await app.openTab('Prospects');
-  await app.pressButton(/Priya Raman/);
+  await app.openProspect('Priya Raman');
 
   await app.pressButton('Book test drive');
   await app.pressButton('Save booking');
@@ -133,6 +132,8 @@ test.describe('on a tablet', () => {
     await app.pressButton('Save vehicle');
     await expect(app.getControl('heading', 'Corso')).toBeVisible();
     await app.pressButton('More actions');
+    await app.pressButton('Start maintenance');
+    await expect(app.getText('Start maintenance?')).toBeVisible();
     await app.pressButton('Start maintenance');
 
     await expect(app.getControl('button', /^Corso Maintenance 262-D-8817/)).toBeVisible();

@@ -63,15 +63,13 @@ test('the Fleet tab and a new booking', async ({ app }) => {
   await app.pickDateTime(/^Start, Time/, '14:00');
   await app.pressButton('Save booking');
   await expect(app.getText(/^This car is already booked/)).toBeVisible();
-  await app.getText('Use this time').scrollIntoViewIfNeeded();
+  await app.getText('Use this').scrollIntoViewIfNeeded();
   await app.saveScreenshot('fleet-booking-form-overlap');
 });
 
 test('a test drive from booking to return', async ({ app }) => {
   await app.signIn({ email: 'sales@showlane.test' });
-  await app.openTab('Prospects');
-  await app.getControl('searchbox').fill('Priya Raman');
-  await app.pressButton(/Priya Raman/);
+  await app.openProspect('Priya Raman');
   await app.pressButton('Book test drive');
   await saveScreenshotWithText(app, 'booking-form-prospect', 'Already taken');
 

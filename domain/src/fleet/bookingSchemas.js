@@ -1,6 +1,6 @@
+import { calendarEventIdField } from '../activities/activitySchemas.js';
 import {
   buildPhoneField,
-  buildRequiredTextField,
   idField,
   instantField,
   makeOptional,
@@ -16,8 +16,6 @@ import {
   findReturnErrors,
   MAX_FUEL_LEVEL,
 } from './bookingRules.js';
-
-const MAX_CALENDAR_EVENT_ID_LENGTH = 500;
 
 const fuelLevelField = buildWholeNumberField(0, MAX_FUEL_LEVEL);
 
@@ -43,12 +41,10 @@ export const buildCreateBookingSchema = (country) =>
     .superRefine(buildRefinement(findBookingErrors));
 
 export const buildUpdateBookingSchema = (country) =>
-  buildEditableFieldsSchema(country)
-    .partial()
-    .extend({
-      calendar_event_id: makeOptional(buildRequiredTextField(MAX_CALENDAR_EVENT_ID_LENGTH)),
-      previous_values: previousValuesField,
-    });
+  buildEditableFieldsSchema(country).partial().extend({
+    calendar_event_id: calendarEventIdField,
+    previous_values: previousValuesField,
+  });
 
 export const buildExtensionSchema = ({ start }) =>
   z

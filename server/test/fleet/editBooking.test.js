@@ -12,6 +12,7 @@ import {
   createUserWithVehicle,
   createVehicle,
 } from '../support/fleetFactories.js';
+import { eraseProspect } from '../support/privacyFactories.js';
 import { setUpTestContext } from '../support/setUpTestContext.js';
 
 const context = await setUpTestContext();
@@ -133,6 +134,20 @@ describe('POST /bookings/:id/cancel', () => {
     const { body } = await cancelBooking(user, booking, { no_show: true });
 
     assert.deepEqual(pick(body, 'state', 'no_show'), { state: 'cancelled', no_show: true });
+  });
+
+  it("frees the slot of an erased prospect's booking", async () => {
+    const { user, vehicle } = await createUserWithVehicle(context, { kind: 'courtesy' });
+    const prospect = await createProspect(user);
+    const booking = await createBooking(user, vehicle, { prospect_id: prospect.id });
+    await eraseProspect(context, user, prospect);
+
+    const { body } = await cancelBooking(user, booking);
+
+    assert.deepEqual(pick(body, 'state', 'customer_name'), {
+      state: 'cancelled',
+      customer_name: '',
+    });
   });
 
   it('refuses a no-show before the start', async () => {

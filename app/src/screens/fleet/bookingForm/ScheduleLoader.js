@@ -5,6 +5,7 @@ import {
   getDurationMinutes,
   suggestBookingPeriod,
 } from '@showlane/domain/fleet/bookingPeriods';
+import { findOverlappingBooking } from '@showlane/domain/fleet/bookingRules';
 import { isVehicleBookable } from '@showlane/domain/fleet/fleetStatus';
 import { isAfter } from 'date-fns/isAfter';
 import pick from 'lodash/pick';
@@ -26,12 +27,13 @@ function getInitialPeriod({ booking, kind, date, timeZone }) {
   return booking ? buildPeriod(suggestion.start, getDurationMinutes(booking)) : suggestion;
 }
 
-/** Puts the requested car first, then those that can be booked, starting with the prospect's model. */
-const sortVehicles = (vehicles, { vehicleId, prospect }) =>
+/** Prefers, in this order: the requested car, a bookable one, the prospect's model, a free one. */
+const sortVehicles = (vehicles, { vehicleId, prospect, period }) =>
   sortBy(vehicles, [
     (vehicle) => vehicle.id !== vehicleId,
     (vehicle) => !isVehicleBookable(vehicle),
     (vehicle) => vehicle.model_id !== prospect?.model_interest_id,
+    (vehicle) => Boolean(findOverlappingBooking(vehicle.bookings, period)),
   ]);
 
 /** Mounts BookingForm on the most fitting car, at a time when that car is free. */
@@ -42,7 +44,7 @@ export const ScheduleLoader = ({ title, kind, booking, prospect, vehicleId, date
   const query = useVehicleSchedule(period);
   const vehicles = sortVehicles(
     query.data?.filter((vehicle) => vehicle.kind === kind),
-    { vehicleId, prospect },
+    { vehicleId, prospect, period },
   );
 
   if (vehicles.length === 0) {

@@ -3,16 +3,15 @@ import { findNextFreePeriod } from '@showlane/domain/fleet/bookingPeriods';
 import { arePeriodsOverlapping, isOpenBooking } from '@showlane/domain/fleet/bookingRules';
 import { getStripRange } from '@showlane/domain/fleet/dayStrip';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { IconLabel } from '../../../components/common/IconLabel';
 import { Notice } from '../../../components/feedback/Notice';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { SPACING } from '../../../constants/theme';
-import { joinDetails } from '../../../utils/joinDetails';
 import { DayStrip } from '../DayStrip';
 import { getBookingTitle } from '../fleetTitles';
 import { useFleetFormatters } from '../useFleetFormatters';
@@ -21,11 +20,14 @@ const TakenSlotRow = ({ booking, isOverlapping }) => {
   const { formatPeriod } = useFleetFormatters();
 
   return (
-    <IconLabel
-      icon={Clock}
-      label={joinDetails(formatPeriod(booking), getBookingTitle(booking))}
-      colour={isOverlapping ? 'danger' : 'secondary'}
-    />
+    <View accessible>
+      <AppText variant="label" colour={isOverlapping ? 'danger' : 'text'}>
+        {formatPeriod(booking)}
+      </AppText>
+      <AppText variant="caption" colour="secondary">
+        {getBookingTitle(booking)}
+      </AppText>
+    </View>
   );
 };
 

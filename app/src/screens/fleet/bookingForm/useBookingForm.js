@@ -49,9 +49,11 @@ export function useBookingForm({ booking, prospect, initialSlot }) {
     defaultValues,
     onSubmit: saveBooking,
     describeSaveError: useBookingErrorText(),
-    onSaved: ({ kind, owner_id: ownerId }) => {
+    onSaved: ({ kind, owner_id: ownerId, prospect_id: prospectId }) => {
       showToast(t(booking ? 'fleet.form.updated' : `fleet.form.created.${kind}`));
-      updateCalendar({ isEventRequested: kind === 'test_drive' && ownerId === user.id });
+      if (kind === 'test_drive' && prospectId) {
+        updateCalendar({ isEventRequested: ownerId === user.id });
+      }
       if (booking) navigation.goBack();
       else navigation.replace('BookingDetail', { bookingId: id });
     },

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_FUEL_LEVEL } from '@showlane/domain/fleet/bookingRules';
 import { checkOutSchema } from '@showlane/domain/fleet/bookingSchemas';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/feedback/Notice';
 import { FormLoader } from '../../../components/forms/FormLoader';
@@ -45,14 +46,15 @@ const CheckOutForm = ({ booking }) => {
   const { formatMileage, formatNearTime } = useFleetFormatters();
   const showToast = useToast();
   const { mutateAsync: checkOutBooking } = useCheckOutBooking(booking.id);
-  const { vehicle } = booking;
+  const lastMileage = booking.vehicle.mileage_km;
+  const lastFuelLevel = booking.vehicle.fuel_level ?? MAX_FUEL_LEVEL;
 
   const form = useAppForm({
     schema: checkOutSchema,
     defaultValues: {
       licence_checked: booking.licence_checked,
-      out_km: String(vehicle.mileage_km),
-      fuel_out: vehicle.fuel_level ?? MAX_FUEL_LEVEL,
+      out_km: lastMileage,
+      fuel_out: lastFuelLevel,
     },
     onSubmit: checkOutBooking,
     describeSaveError: useBookingErrorText(),
@@ -61,6 +63,13 @@ const CheckOutForm = ({ booking }) => {
       navigation.goBack();
     },
   });
+  const { resetField } = form;
+
+  // The car can be returned while this form is open, which changes the readings it starts from.
+  useEffect(() => {
+    resetField('out_km', { defaultValue: lastMileage });
+    resetField('fuel_out', { defaultValue: lastFuelLevel });
+  }, [resetField, lastMileage, lastFuelLevel]);
 
   return (
     <FormScreen
@@ -75,7 +84,7 @@ const CheckOutForm = ({ booking }) => {
       <MileageField
         control={form.control}
         name="out_km"
-        hint={t('fleet.checkOut.mileageHint', { distance: formatMileage(vehicle.mileage_km) })}
+        hint={t('fleet.checkOut.mileageHint', { distance: formatMileage(lastMileage) })}
       />
       <FuelField control={form.control} name="fuel_out" />
     </FormScreen>

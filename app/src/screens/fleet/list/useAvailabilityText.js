@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../../utils/joinDetails';
 import { getBookingTitle } from '../fleetTitles';
 import { useFleetFormatters } from '../useFleetFormatters';
 
@@ -15,7 +16,12 @@ export function useAvailabilityText({ vehicle, status, dayBookings, isToday }) {
     });
 
   if (status === 'maintenance') return t('fleet.availability.maintenance');
-  if (!isToday) return t('fleet.availability.bookingCount', { count: dayBookings.length });
+  if (!isToday) {
+    return joinDetails(
+      t('fleet.availability.bookingCount', { count: dayBookings.length }),
+      dayBookings.map(getBookingTitle).join(', '),
+    );
+  }
   if (currentBooking) return describeBooking('dueBack', currentBooking, currentBooking.end);
   if (status === 'booked') return describeBooking('next', nextBooking, nextBooking.start);
   if (nextBooking && getDayOffset(nextBooking.start) === 0) {

@@ -7,37 +7,60 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { MenuButton } from '../../../components/layout/MenuButton';
-import { useConfirm } from '../../../contexts/ConfirmContext';
-import { useToast } from '../../../contexts/ToastContext';
+import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { useUpdateVehicle } from '../../../hooks/useVehicles';
-import { describeError } from '../../../utils/describeError';
 import { getVehicleTitle } from '../fleetTitles';
+
+// Each key names the action's text under fleet.vehicle in the translations.
+const STATUS_ACTIONS = [
+  {
+    key: 'startMaintenance',
+    icon: Wrench,
+    changes: { status: 'maintenance' },
+    isOffered: (vehicle) => isVehicleBookable(vehicle) && vehicle.status !== 'out',
+  },
+  {
+    key: 'endMaintenance',
+    icon: CircleCheck,
+    changes: { status: 'available' },
+    isOffered: (vehicle) => vehicle.active && vehicle.status === 'maintenance',
+  },
+  {
+    key: 'deactivate',
+    icon: Archive,
+    tone: 'danger',
+    changes: { active: false },
+    isOffered: (vehicle) => vehicle.active,
+  },
+  {
+    key: 'reactivate',
+    icon: ArchiveRestore,
+    changes: { active: true },
+    isOffered: (vehicle) => !vehicle.active,
+  },
+];
 
 /** What a manager can do to a vehicle. */
 export const VehicleMenu = ({ vehicle }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const askConfirmation = useConfirm();
-  const showToast = useToast();
-  const { mutate: updateVehicle } = useUpdateVehicle(vehicle.id);
+  const confirmAndUpdate = useConfirmedMutation(useUpdateVehicle(vehicle.id));
 
-  const buildItem = (key, { icon, tone, changes, needsConfirmation }) => {
+  const buildMenuItem = ({ key, icon, tone, changes }) => {
     const getText = (part) => t(`fleet.vehicle.${key}.${part}`);
-    const question = needsConfirmation && {
+    const question = {
       title: getText('question'),
       message: getText('message'),
       confirmLabel: getText('label'),
       isDestructive: tone === 'danger',
     };
-
-    const onPress = async () => {
-      if (question && !(await askConfirmation(question))) return;
-      updateVehicle(changes, {
-        onSuccess: () => showToast(getText('done')),
-        onError: (error) => showToast(describeError(error)),
-      });
+    return {
+      icon,
+      tone,
+      label: getText('label'),
+      onPress: () =>
+        confirmAndUpdate({ question, variables: changes, successMessage: getText('done') }),
     };
-    return { icon, tone, label: getText('label'), onPress };
   };
 
   const items = [
@@ -46,23 +69,7 @@ export const VehicleMenu = ({ vehicle }) => {
       label: t('fleet.vehicle.edit'),
       onPress: () => navigation.navigate('VehicleForm', { vehicleId: vehicle.id }),
     },
-    isVehicleBookable(vehicle) &&
-      vehicle.status !== 'out' &&
-      buildItem('startMaintenance', {
-        icon: Wrench,
-        changes: { status: 'maintenance' },
-        needsConfirmation: Boolean(vehicle.next_booking),
-      }),
-    vehicle.status === 'maintenance' &&
-      buildItem('endMaintenance', { icon: CircleCheck, changes: { status: 'available' } }),
-    vehicle.active
-      ? buildItem('deactivate', {
-          icon: Archive,
-          tone: 'danger',
-          changes: { active: false },
-          needsConfirmation: true,
-        })
-      : buildItem('reactivate', { icon: ArchiveRestore, changes: { active: true } }),
+    ...STATUS_ACTIONS.filter((action) => action.isOffered(vehicle)).map(buildMenuItem),
   ];
 
   return <MenuButton title={getVehicleTitle(vehicle)} items={items} />;

@@ -62,7 +62,9 @@ test('a returning buyer gets a new enquiry and keeps their sale', async ({ app, 
   const { salesperson, manager, prospect } = await createSalesTeam(backend);
   await createSale(backend, salesperson, prospect);
   await app.signIn(salesperson);
-  await app.openProspect('Priya Raman', { status: 'Won' });
+  await app.openTab('Prospects');
+  await app.chooseOption(/^Won/);
+  await app.pressButton(/^Priya Raman/);
 
   await app.pressButton('New enquiry');
   await expect(app.getField('E-mail')).toHaveValue(prospect.email);

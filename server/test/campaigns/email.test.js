@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { MAX_MESSAGES_IN_FLIGHT } from '../../src/modules/campaigns/sendCampaignJob.js';
 import {
   createCampaign,
   createCampaignManager,
@@ -9,6 +10,7 @@ import {
 } from '../support/campaignFactories.js';
 import { createApiClient } from '../support/createApiClient.js';
 import { getRow } from '../support/factories.js';
+import { runInterruptedCampaign } from '../support/runInterruptedCampaign.js';
 import { setUpTestContext } from '../support/setUpTestContext.js';
 
 const context = await setUpTestContext();
@@ -127,5 +129,18 @@ describe('the unsubscribe link', () => {
 
     assert.equal(status, 404);
     assert.match(body, /This link does not work/);
+  });
+});
+
+describe('a restart', () => {
+  it('accounts for every message once when the server is killed halfway', async () => {
+    const { sentCount, unconfirmedCount, duplicateCount } = await runInterruptedCampaign(context, {
+      recipientCount: 100,
+      timeoutMs: 120_000,
+    });
+
+    assert.equal(sentCount + unconfirmedCount, 100);
+    assert.equal(duplicateCount, 0);
+    assert.ok(unconfirmedCount <= MAX_MESSAGES_IN_FLIGHT);
   });
 });

@@ -1,20 +1,18 @@
-import { sql } from 'kysely';
 import { sendCsv } from '../../http/csv.js';
 import { RuleError } from '../../http/errors.js';
 import { getCampaign } from './campaignQueries.js';
 import { buildStillConsentedCondition, selectMessagesWithProspects } from './messageQueries.js';
-import { selectRecipients } from './recipientQueries.js';
+import { selectOrganisationRecipients } from './recipientQueries.js';
 
 const PAGE_SIZE = 5000;
 const MIN_ADDRESS_KEY = '00000000-0000-0000-0000-000000000000';
 
-// A director's scope can be wider than that of the dealer whose draft this is.
 const selectDraftAddresses = (transaction, campaign, afterKey) =>
-  selectRecipients(transaction, campaign)
-    .where(
-      sql`prospects.dealer_id IN (SELECT id FROM list_organisation_descendants(${campaign.org_id}))`,
-    )
-    .where('prospects.post_address_key', '>', afterKey);
+  selectOrganisationRecipients(transaction, campaign).where(
+    'prospects.post_address_key',
+    '>',
+    afterKey,
+  );
 
 const selectExportedAddresses = (transaction, campaign, afterKey) =>
   selectMessagesWithProspects(transaction, 'post')

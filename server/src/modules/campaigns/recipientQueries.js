@@ -74,6 +74,12 @@ export const selectRecipients = (transaction, { channel, segment }) =>
     .orderBy(buildAddressKey(channel))
     .orderBy('prospects.created_at', 'desc');
 
+/** As selectRecipients, for a caller whose scope may be wider than the campaign's organisation. */
+export const selectOrganisationRecipients = (transaction, campaign) =>
+  selectRecipients(transaction, campaign).where(
+    sql`prospects.dealer_id IN (SELECT id FROM list_organisation_descendants(${campaign.org_id}))`,
+  );
+
 /** Counts the recipients, and the prospects of the segment who are left out for each reason. */
 export function countRecipients(transaction, { channel, segment }) {
   // Each shared address is a group with at most one recipient. All other prospects form one group.

@@ -29,6 +29,21 @@ test('stock list, sorting and search', async ({ app }) => {
   await saveScreenshotWith(app, 'No matches', 'stock-no-matches');
 });
 
+test('failed car detail', async ({ app }) => {
+  await app.signIn(APPRAISER);
+  await app.failRequests('/used-cars/');
+  await app.pressButton(/Added yesterday/);
+  await saveScreenshotWith(app, 'Try again', 'stock-detail-error');
+});
+
+test('loading car detail', async ({ app }) => {
+  await app.signIn(APPRAISER);
+  await app.stallRequests('/used-cars/');
+  await app.pressButton(/Added yesterday/);
+  await expect(app.getControl('heading', 'Used car')).toBeVisible();
+  await app.saveScreenshot('stock-detail-loading', { isLoading: true });
+});
+
 test('stock list for a director', async ({ app }) => {
   await app.signIn({ email: 'regional@showlane.test' });
   await app.openTab('Stock');
@@ -137,8 +152,7 @@ test("a prospect's cars", async ({ app, backend }) => {
     asking: '1416362.50',
   });
   await app.signIn(salesperson);
-  await app.openTab('Prospects');
-  await app.pressButton(/^Priya Raman/);
+  await app.openProspect('Priya Raman');
   await saveScreenshotWith(app, 'Choose a used car', 'stock-prospect-cars');
 
   await app.pressButton(/^2019 Volkswagen Golf/);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { FakeApiError } from '../support/fakeApiErrors';
 import { buildProspect } from '../support/records';
 import { fillField, pressButton, pressControl } from '../support/renderApp';
@@ -38,6 +38,7 @@ describe('StockListScreen', () => {
 
   it('requests the chosen sort order', async () => {
     const { fakeApi } = await openStockTab();
+    await screen.findByText('No used cars yet');
 
     await pressButton('Sort by');
     await pressControl('radio', 'Lowest price');
@@ -99,6 +100,29 @@ describe('UsedCarDetailScreen', () => {
     await pressButton(/Priya Raman/);
 
     expect(await screen.findByText('This car is reserved for another customer.')).toBeOnTheScreen();
+  });
+
+  it('releases a reservation once confirmed', async () => {
+    const car = buildUsedCar({ status: 'reserved' });
+    const { fakeApi } = await openUsedCar(car, APPRAISER_EMAIL);
+    fakeApi.setHandler('POST /used-cars/:id/release', () =>
+      Object.assign(car, { status: 'in_stock' }),
+    );
+
+    await pressButton('Release');
+    await pressButton('Release car');
+
+    expect(await screen.findByRole('button', { name: 'Reserve' })).toBeOnTheScreen();
+  });
+
+  it('opens a listed car offline', async () => {
+    const { services } = await openStockTab({ cars: [buildUsedCar()] });
+    await screen.findByText('Volkswagen Golf');
+    act(() => services.network.setReachable(false));
+
+    await pressButton(/Volkswagen Golf/);
+
+    expect(await screen.findByText('WVWZZZAUZKW123456')).toBeOnTheScreen();
   });
 
   it('saves the appraisal and the offer as separate amounts', async () => {

@@ -1,17 +1,16 @@
-import { expandUsedCarStatusFilter } from '@showlane/domain/stock/usedCarStatus';
+import { expandUsedCarStatusFilter, FOR_SALE_STATUSES } from '@showlane/domain/stock/usedCarStatus';
 import sumBy from 'lodash/sumBy';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterPills } from '../../components/common/FilterPills';
 import { RoundButton } from '../../components/common/RoundButton';
-import { SearchField } from '../../components/common/SearchField';
 import { Screen } from '../../components/layout/Screen';
 import { ProspectPickerSheet } from '../../components/prospects/ProspectPickerSheet';
 import { usePermission } from '../../contexts/AuthContext';
 import { useTabList } from '../../contexts/TabListContext';
 import { useUsedCarList } from '../../hooks/useUsedCars';
 import { StockEmptyState } from './StockEmptyState';
+import { StockFilterBar } from './StockFilterBar';
 import { StockSortButton } from './StockSortButton';
 import { StockValueCard } from './StockValueCard';
 import { UsedCarGrid } from './UsedCarGrid';
@@ -31,6 +30,8 @@ export const StockListScreen = () => {
   const query = useUsedCarList(filters);
 
   const summary = query.data?.pages[0];
+  const listsCarsForSale =
+    filters.status === 'current' || FOR_SALE_STATUSES.includes(filters.status);
   const statusOptions = STATUS_FILTERS.map((value) => ({
     value,
     label: t(`stock.statuses.${value}`),
@@ -54,19 +55,7 @@ export const StockListScreen = () => {
         </>
       }
       hero={
-        <>
-          <SearchField
-            value={filters.search_text}
-            onChangeText={(text) => updateFilters({ search_text: text })}
-            placeholder={t('stock.list.search')}
-          />
-          <FilterPills
-            label={t('stock.fields.status')}
-            options={statusOptions}
-            value={filters.status}
-            onChange={(status) => updateFilters({ status })}
-          />
-        </>
+        <StockFilterBar filters={filters} statusOptions={statusOptions} onChange={updateFilters} />
       }
     >
       <UsedCarGrid
@@ -76,7 +65,8 @@ export const StockListScreen = () => {
         selectedId={selectedRoute?.params?.usedCarId}
         onCarPress={(car) => openDetail('UsedCarDetail', { usedCarId: car.id })}
         header={
-          summary?.items.length > 0 && (
+          summary?.items.length > 0 &&
+          listsCarsForSale && (
             <StockValueCard summary={summary} isSearching={Boolean(filters.search_text)} />
           )
         }

@@ -2,13 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { createActivity, createDoneActivity } from '../support/activityFactories.js';
-import {
-  createColleague,
-  createProspect,
-  createUser,
-  getRow,
-  updateRow,
-} from '../support/factories.js';
+import { createColleague, createProspect, createUser, getRow } from '../support/factories.js';
 import { setUpTestContext } from '../support/setUpTestContext.js';
 
 const PAST_INSTANT = '2026-03-02T10:00:00.000Z';

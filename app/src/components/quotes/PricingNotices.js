@@ -4,9 +4,11 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { Notice } from '../feedback/Notice';
 
 /** Says which prices a revision of `revisedQuote` uses, and which lines are no longer offered. */
-export const PricingNotices = ({ revisedQuote, isRetained, unavailableLines }) => {
+export const PricingNotices = ({ pricing, revisedQuote, isRetained, unavailableLines }) => {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
+  const hasLostCampaign =
+    revisedQuote?.campaign_id && revisedQuote.campaign_name !== pricing.campaign_name;
 
   return (
     <>
@@ -15,7 +17,9 @@ export const PricingNotices = ({ revisedQuote, isRetained, unavailableLines }) =
           tone="info"
           icon={History}
           message={t(isRetained ? 'quotes.pricesRetained' : 'quotes.pricesCurrent', {
+            context: hasLostCampaign ? 'withoutCampaign' : undefined,
             reference: revisedQuote.reference,
+            campaign: revisedQuote.campaign_name,
             date: formatShortDate(revisedQuote.valid_until),
           })}
         />

@@ -67,6 +67,14 @@ export const ConfiguratorActionBar = ({ pricing, showsTotal, onReset, onReview }
     if (isConfirmed) onReset();
   };
 
+  const handleReview = () => {
+    setIsBreakdownOpen(false);
+    onReview();
+  };
+
+  const renderReviewButton = (style) => (
+    <AppButton label={t('configurator.review')} onPress={handleReview} style={style} />
+  );
   const resetButton = (
     <AppButton label={t('configurator.reset')} variant="secondary" onPress={handleReset} />
   );
@@ -78,16 +86,17 @@ export const ConfiguratorActionBar = ({ pricing, showsTotal, onReset, onReview }
       ) : (
         resetButton
       )}
-      <AppButton
-        label={t('configurator.review')}
-        onPress={onReview}
-        style={!showsTotal && styles.wideButton}
-      />
+      {renderReviewButton(!showsTotal && styles.wideButton)}
       {isBreakdownOpen && (
         <Sheet
           title={pricing.title}
           subtitle={t('quotes.taxNote')}
-          footer={resetButton}
+          footer={
+            <Row gap="sm">
+              {resetButton}
+              {renderReviewButton(styles.sheetButton)}
+            </Row>
+          }
           onClose={() => setIsBreakdownOpen(false)}
         >
           <PriceBreakdown pricing={pricing} />
@@ -106,5 +115,6 @@ const styles = StyleSheet.create({
   },
   total: { flexGrow: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   undiscounted: { textDecorationLine: 'line-through' },
+  sheetButton: { flexGrow: 1 },
   wideButton: { flexGrow: 1, maxWidth: 344 },
 });

@@ -9,16 +9,14 @@ import { RoundButton } from '../../components/common/RoundButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
-import { useLayout } from '../../hooks/useLayout';
 import { useModelSummaries } from '../../hooks/useModelSummaries';
 import { useProspect } from '../../hooks/useProspect';
 import { useProspectSubtitle } from '../../hooks/useProspectSubtitle';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import { ModelCard } from './picker/ModelCard';
 import { ModelGridSkeleton } from './picker/ModelGridSkeleton';
 
-const TABLET_COLUMN_COUNT = 3;
-const PHONE_COLUMN_COUNT = 2;
-const SHORT_WINDOW_COLUMN_COUNT = 4;
+const COLUMN_COUNTS = { portrait: 2, landscape: 3 };
 
 const FILTERS = [
   { value: 'all', labelKey: 'common.all', matchesModel: () => true },
@@ -30,18 +28,13 @@ const FILTERS = [
   })),
 ];
 
-function getColumnCount({ isWide, isShort }) {
-  if (!isWide) return PHONE_COLUMN_COUNT;
-  return isShort ? SHORT_WINDOW_COLUMN_COUNT : TABLET_COLUMN_COUNT;
-}
-
 export const ModelPickerScreen = ({ navigation, route }) => {
   const { prospectId, revisedQuoteId } = route.params ?? {};
   const { t } = useTranslation();
   const query = useModelSummaries();
   const interestId = useProspect(prospectId).data?.model_interest_id;
   const subtitle = useProspectSubtitle(prospectId);
-  const columnCount = getColumnCount(useLayout());
+  const columnCount = COLUMN_COUNTS[useWindowShape().isLandscape ? 'landscape' : 'portrait'];
   const [filterValue, setFilterValue] = useState('all');
 
   const models = sortBy(query.data, (model) => model.id !== interestId);

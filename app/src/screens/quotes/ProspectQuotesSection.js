@@ -4,42 +4,19 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/common/AppText';
-import { ListRow } from '../../components/common/ListRow';
 import { RoundButton } from '../../components/common/RoundButton';
 import { RowGroup } from '../../components/common/RowGroup';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
 import { Section } from '../../components/layout/Section';
-import { VehicleBackdrop } from '../../components/vehicles/VehicleBackdrop';
-import { VehicleImage } from '../../components/vehicles/VehicleImage';
 import { usePermission } from '../../contexts/AuthContext';
 import { useConfirm } from '../../contexts/ConfirmContext';
 import { useDraft } from '../../hooks/useDraft';
-import { useFormatters } from '../../hooks/useFormatters';
 import { getQuoteDraftKey } from '../../hooks/useQuotes';
 import { joinDetails } from '../../utils/joinDetails';
+import { PricingRow } from './PricingRow';
 import { useValidityBadge } from './useValidityBadge';
 
 const COLLAPSED_QUOTE_COUNT = 3;
-
-const PricingRow = ({ pricing, detail, detailColour = 'secondary', ...rowProps }) => {
-  const { formatMoney } = useFormatters();
-  const thumbnail = (
-    <VehicleBackdrop style={styles.thumbnail}>
-      <VehicleImage bodyStyle={pricing.body_style} colourHex={pricing.colour_hex} />
-    </VehicleBackdrop>
-  );
-
-  return (
-    <ListRow title={pricing.title} leading={thumbnail} {...rowProps}>
-      <AppText variant="caption" colour={detailColour}>
-        {detail}
-      </AppText>
-      <AppText variant="row">{formatMoney(pricing.total)}</AppText>
-    </ListRow>
-  );
-};
 
 const QuoteRow = ({ quote }) => {
   const navigation = useNavigation();
@@ -102,16 +79,19 @@ export const ProspectQuotesSection = ({ prospect }) => {
   const quotes = isExpanded ? prospect.quotes : prospect.quotes.slice(0, COLLAPSED_QUOTE_COUNT);
 
   if (quotes.length === 0 && !hasDraft) {
-    const action = {
-      label: t('quotes.start'),
-      onPress: () => navigation.navigate('ModelPicker', { prospectId: prospect.id }),
-    };
+    // A quoted prospect has no quotes only while a list row stands in for its detail.
+    if (!canQuote || prospect.status === 'quoted') return null;
+
+    const openPicker = () => navigation.navigate('ModelPicker', { prospectId: prospect.id });
     return (
-      canQuote && (
-        <Section title={t('quotes.sectionTitle')}>
-          <EmptyCard icon={FileText} tone="warning" message={t('quotes.none')} action={action} />
-        </Section>
-      )
+      <Section title={t('quotes.sectionTitle')}>
+        <EmptyCard
+          icon={FileText}
+          tone="warning"
+          message={t('quotes.none')}
+          action={{ label: t('quotes.start'), onPress: openPicker }}
+        />
+      </Section>
     );
   }
 
@@ -131,7 +111,3 @@ export const ProspectQuotesSection = ({ prospect }) => {
     </Section>
   );
 };
-
-const styles = StyleSheet.create({
-  thumbnail: { width: '32%', maxWidth: 112 },
-});

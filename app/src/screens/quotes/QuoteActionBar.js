@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isQuotableProspect } from '@showlane/domain/quotes/isQuotableProspect';
+import CarFront from 'lucide-react-native/icons/car-front';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Palette from 'lucide-react-native/icons/palette';
 import Share from 'lucide-react-native/icons/share';
@@ -65,6 +66,13 @@ export const QuoteActionBar = ({ quote }) => {
       label: t('quotes.reviseCar'),
       description: t('quotes.reviseCarDescription'),
       onPress: openConfigurator,
+    },
+    {
+      icon: CarFront,
+      tone: 'violet',
+      label: t('quotes.reviseModel'),
+      description: t('quotes.reviseModelDescription'),
+      onPress: () => navigation.navigate('ModelPicker', revisionParams),
     },
   ];
 

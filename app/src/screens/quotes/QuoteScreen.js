@@ -11,6 +11,7 @@ import { QuoteLoadingScreen } from '../../components/quotes/QuoteLoadingScreen';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLayout } from '../../hooks/useLayout';
 import { useQuote } from '../../hooks/useQuotes';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import { getCustomerName } from '../../utils/getCustomerName';
 import { getQueryRecord } from '../../utils/getQueryRecord';
 import { getUserName } from '../../utils/getUserName';
@@ -33,14 +34,14 @@ const QuoteDetails = ({ quote }) => {
   );
 };
 
-const QuoteContent = ({ quote }) => {
+const QuoteContent = ({ quote, hasStage }) => {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const { state } = useValidityBadge(quote);
 
   const details = (
     <>
-      {isWide && <QuoteStage pricing={quote} />}
+      {hasStage && <QuoteStage pricing={quote} />}
       <QuoteDetails quote={quote} />
     </>
   );
@@ -63,7 +64,7 @@ const QuoteContent = ({ quote }) => {
 
 export const QuoteScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isLandscape } = useWindowShape();
   const query = useQuote(route.params.quoteId);
   const quote = getQueryRecord(query);
   if (!quote) return <QuoteLoadingScreen title={t('quotes.title')} query={query} />;
@@ -87,11 +88,11 @@ export const QuoteScreen = ({ navigation, route }) => {
       title={title}
       subtitle={getCustomerName(quote.prospect.name)}
       actions={<MenuButton title={title} items={menuItems} />}
-      hero={!isWide && <QuoteStage pricing={quote} />}
+      hero={!isLandscape && <QuoteStage pricing={quote} />}
       footer={<QuoteActionBar quote={quote} />}
       onRefresh={query.refetch}
     >
-      <QuoteContent quote={quote} />
+      <QuoteContent quote={quote} hasStage={isLandscape} />
     </ScrollScreen>
   );
 };

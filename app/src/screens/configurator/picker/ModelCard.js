@@ -8,7 +8,7 @@ import { VehicleBackdrop } from '../../../components/vehicles/VehicleBackdrop';
 import { VehicleImage } from '../../../components/vehicles/VehicleImage';
 import { SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useLayout } from '../../../hooks/useLayout';
+import { useWindowShape } from '../../../hooks/useWindowShape';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useCatalogueText } from '../useCatalogueText';
 
@@ -16,8 +16,7 @@ export const ModelCard = ({ model, isOfInterest, onPress }) => {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const { describeOffer, describeSpecification } = useCatalogueText();
-  const { isWide, isShort } = useLayout();
-  const isLarge = isWide && !isShort;
+  const { isLandscape, isLarge } = useWindowShape();
 
   const trimCount = listOptionsOfKind(model, 'trim').length;
   const fromPrice = t('configurator.fromPrice', { price: formatPrice(model.from_price) });
@@ -38,7 +37,7 @@ export const ModelCard = ({ model, isOfInterest, onPress }) => {
       onPress={onPress}
       style={styles.card}
     >
-      <VehicleBackdrop style={styles.backdrop}>
+      <VehicleBackdrop style={[styles.backdrop, (isLarge || isLandscape) && styles.wideBackdrop]}>
         <VehicleImage bodyStyle={model.body_style} colourHex={model.colour_hex} width="94%" />
         {offer && (
           <View style={styles.offer}>
@@ -74,6 +73,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
   },
+  wideBackdrop: { aspectRatio: 1.85 },
   offer: { position: 'absolute', inset: SPACING.sm, alignItems: 'flex-start' },
   text: { flexGrow: 1, padding: SPACING.md },
   largeText: { padding: SPACING.lg },

@@ -15,11 +15,11 @@ import { ProspectPickerSheet } from '../../../components/prospects/ProspectPicke
 import { BarAmount } from '../../../components/quotes/BarAmount';
 import { PricingNotices } from '../../../components/quotes/PricingNotices';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useLayout } from '../../../hooks/useLayout';
 import { useProspectSubtitle } from '../../../hooks/useProspectSubtitle';
-import { QuoteStage } from '../QuoteStage';
+import { useWindowShape } from '../../../hooks/useWindowShape';
 import { QuoteSummary } from '../QuoteSummary';
 import { AdjustmentFields } from './AdjustmentFields';
+import { ReviewedCar } from './ReviewedCar';
 import { useQuoteReviewForm } from './useQuoteReviewForm';
 
 const useTypedAdjustments = (control) => parsePartialAdjustments(useWatch({ control }));
@@ -45,14 +45,11 @@ const LiveBalance = ({ control, pricing }) => {
 
 /** `onProspectChange(prospect)` is given only when the user chooses the prospect here. */
 export const QuoteReviewForm = ({ onProspectChange, ...formProps }) => {
-  const {
-    review: { pricing, ...noticeProps },
-    prospectId,
-    prospect,
-  } = formProps;
+  const { review, prospectId, prospect } = formProps;
+  const { pricing } = review;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isWide, isShort } = useLayout();
+  const { isLandscape } = useWindowShape();
   const subtitle = useProspectSubtitle(prospectId);
   const form = useQuoteReviewForm(formProps);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -62,8 +59,8 @@ export const QuoteReviewForm = ({ onProspectChange, ...formProps }) => {
 
   const fields = (
     <>
-      {isWide && !isShort && <QuoteStage pricing={pricing} />}
-      <PricingNotices {...noticeProps} />
+      {isLandscape && <ReviewedCar pricing={pricing} />}
+      <PricingNotices {...review} />
       {onProspectChange && (
         <FieldFrame label={t('quotes.customer')}>
           <PickerButton
@@ -90,6 +87,7 @@ export const QuoteReviewForm = ({ onProspectChange, ...formProps }) => {
       submitLabel={t('quoteReview.save')}
       secondaryAction={<LiveBalance control={form.control} pricing={pricing} />}
     >
+      {!isLandscape && <ReviewedCar pricing={pricing} />}
       <TwoColumns start={fields} end={<LiveSummary control={form.control} pricing={pricing} />} />
       {isPickerOpen && (
         <ProspectPickerSheet

@@ -36,7 +36,7 @@ export async function seedDeletionRequests({ transaction, clock, dealers, users,
 
   const processedRequest = buildProspectRequest(
     findOldestLoss(firstDealer),
-    clock.getInstant(-12, '15:20'),
+    clock.getInstant(-15, '15:20'),
   );
   await insertRows(transaction, 'deletion_requests', [
     processedRequest,

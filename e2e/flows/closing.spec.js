@@ -42,13 +42,13 @@ test('a quote is won, its handover booked and its registration set', async ({ ap
 
   await app.pressButton('Mark won');
   await app.pressButton('Record sale');
-  await expect(app.getText('€19,500.00 credited to Maya Doyle')).toBeVisible();
+  await expect(app.getText('Pico · €19,500.00')).toBeVisible();
   await app.pressButton('Book handover');
   await app.pressButton('Save activity');
   await expect(app.getControl('button', /Handover of the Pico/)).toBeVisible();
 
   await app.pressButton('Back');
-  await app.openMenuItem('Sales');
+  await app.openMenuItem('Sales Cars sold');
   await app.pressButton(/^Priya Raman.*Awaiting registration/);
   await app.pressButton('Set registration date');
   await app.pressButton('Save date');

@@ -126,7 +126,7 @@ test('sales when empty, loading and failing', async ({ app }) => {
 test('duplicate warnings', async ({ app, backend }) => {
   const { prospect } = await createFollowedUpProspect(backend, 'Rosalind Achebe');
   await app.signIn({ email: 'sales@showlane.test' });
-  await app.pressButton('Add prospect');
+  await app.pressButton('New prospect');
   await app.fillField('Name', 'Dev Raman');
   await app.fillField('Phone', prospect.phone);
   await app.fillField('E-mail', 'priya@example.com');

@@ -1,6 +1,6 @@
 import { buildDuplicateCheckSchema } from '@showlane/domain/pipeline/duplicateSchemas';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useApi, useCurrentUser } from '../contexts/AuthContext';
 import { postDuplicateCheck } from '../services/api/pipelineApi';
 import { listCachedProspects } from '../services/storage/prospectCache';
@@ -15,7 +15,8 @@ import { useWaitingEntries } from './useOutbox';
 export function useDuplicateMatch({ field, typedText, prospectId }) {
   const api = useApi();
   const queryClient = useQueryClient();
-  const waitingEntries = useWaitingEntries();
+  // Read once, because saving the form adds its own record to the outbox.
+  const [queuedProspects] = useState(listQueuedProspects(useWaitingEntries()));
   const { country } = useCurrentUser().market;
   const text = useDebouncedSearch(typedText ?? '');
   const address = useMemo(
@@ -34,7 +35,7 @@ export function useDuplicateMatch({ field, typedText, prospectId }) {
   if (!address) return undefined;
 
   const cachedProspects = serverMatches ? [] : listCachedProspects(queryClient);
-  const deviceMatch = [...listQueuedProspects(waitingEntries), ...cachedProspects].find(
+  const deviceMatch = [...queuedProspects, ...cachedProspects].find(
     (prospect) => prospect[field] === address && prospect.id !== prospectId,
   );
   return deviceMatch ?? serverMatches?.items[0];

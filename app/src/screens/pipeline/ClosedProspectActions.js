@@ -37,25 +37,26 @@ export const ClosedProspectActions = ({ prospect }) => {
   const handleNewEnquiryPress = () =>
     navigation.navigate('ProspectForm', { initialValues: pickBy(pick(prospect, REUSED_FIELDS)) });
 
+  const tiles = [
+    prospect.sale && {
+      icon: CalendarPlus,
+      label: t('sales.bookHandover'),
+      onPress: () => navigation.navigate('ActivityForm', buildHandoverParams(prospect.sale)),
+    },
+    !prospect.deletion_requested_at && {
+      icon: UserPlus,
+      label: t('pipeline.newEnquiry'),
+      onPress: handleNewEnquiryPress,
+    },
+    canReopen && { icon: RotateCcw, label: t('reopen.action'), onPress: handleReopenPress },
+  ].filter(Boolean);
+  if (tiles.length === 0) return null;
+
   return (
     <Row gap="sm" align="stretch">
-      {prospect.sale && (
-        <ActionTile
-          icon={CalendarPlus}
-          label={t('sales.bookHandover')}
-          onPress={() => navigation.navigate('ActivityForm', buildHandoverParams(prospect.sale))}
-        />
-      )}
-      {!prospect.deletion_requested_at && (
-        <ActionTile
-          icon={UserPlus}
-          label={t('pipeline.newEnquiry')}
-          onPress={handleNewEnquiryPress}
-        />
-      )}
-      {canReopen && (
-        <ActionTile icon={RotateCcw} label={t('reopen.action')} onPress={handleReopenPress} />
-      )}
+      {tiles.map((tile) => (
+        <ActionTile key={tile.label} {...tile} />
+      ))}
     </Row>
   );
 };

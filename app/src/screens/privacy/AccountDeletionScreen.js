@@ -1,9 +1,13 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/common/Avatar';
+import { ListRow } from '../../components/common/ListRow';
+import { RowGroup } from '../../components/common/RowGroup';
 import { CardListSkeleton } from '../../components/feedback/CardListSkeleton';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { useCurrentUser } from '../../contexts/AuthContext';
 import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import {
   useAccountDeletionRequest,
@@ -16,6 +20,7 @@ import { DeletionEffects } from './DeletionEffects';
 export const AccountDeletionScreen = () => {
   const { t } = useTranslation();
   const { formatLongDate } = useFormatters();
+  const user = useCurrentUser();
   const query = useAccountDeletionRequest();
   const mutation = useRequestAccountDeletion();
   const confirmRequest = useConfirmedMutation(mutation);
@@ -55,6 +60,13 @@ export const AccountDeletionScreen = () => {
                 message={t('privacy.accountPending', { date: formatLongDate(request.due_at) })}
               />
             )}
+            <RowGroup>
+              <ListRow
+                title={user.name}
+                subtitle={user.email}
+                leading={<Avatar name={user.name} tone="info" />}
+              />
+            </RowGroup>
             <DeletionEffects subjectKind="user" />
           </>
         )}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/common/Avatar';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
+import { SPACING } from '../../constants/theme';
 import { joinDetails } from '../../utils/joinDetails';
 import { DeletionBadge } from './DeletionBadge';
 import { getSubjectName } from './getSubjectName';
@@ -25,12 +26,16 @@ export const DeletionRequestRow = ({ request }) => {
           <Avatar name={name} tone={request.subject_kind === 'user' ? 'violet' : 'info'} />
         )
       }
-      trailing={
-        <View>
-          <DeletionBadge request={request} />
-        </View>
-      }
+      hasChevron
       onPress={() => navigation.navigate('DeletionRequest', { requestId: request.id })}
-    />
+    >
+      <View style={styles.badge}>
+        <DeletionBadge request={request} />
+      </View>
+    </ListRow>
   );
 };
+
+const styles = StyleSheet.create({
+  badge: { alignSelf: 'flex-start', marginTop: SPACING.xs },
+});

@@ -38,7 +38,7 @@ export const ProspectDetailScreen = ({ navigation, route }) => {
     );
   }
 
-  const isEditable = canWrite && !prospect.erased_at;
+  const isEditable = canWrite && !prospect.erased_at && !prospect.duplicate_of_id;
   const isNameInHeader = isBesideList || isShort;
   const handleContact = (type) => followUp.contactProspect(prospect, type, prospect.agenda_items);
 

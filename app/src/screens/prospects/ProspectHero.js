@@ -27,7 +27,7 @@ export const ProspectHero = ({ prospect, hasName }) => {
           <AppText colour="secondary">{summary}</AppText>
         </View>
       )}
-      <StatusProgress prospect={prospect} />
+      {!prospect.duplicate_of_id && <StatusProgress prospect={prospect} />}
       <ProspectActions prospect={prospect} />
     </>
   );

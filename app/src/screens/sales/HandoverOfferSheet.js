@@ -10,6 +10,7 @@ import { Sheet } from '../../components/layout/Sheet';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getCustomerName } from '../../utils/getCustomerName';
 import { getUserName } from '../../utils/getUserName';
+import { joinDetails } from '../../utils/joinDetails';
 
 /** Follows Mark won. `cancellationSummary` is a sentence, or empty when nothing was cancelled. */
 export const HandoverOfferSheet = ({ sale, cancellationSummary, onBook, onClose }) => {
@@ -31,10 +32,8 @@ export const HandoverOfferSheet = ({ sale, cancellationSummary, onBook, onClose 
     >
       <RowGroup>
         <ListRow
-          title={t('sales.credited', {
-            amount: formatMoney(sale.amount),
-            name: getUserName(sale.user_name),
-          })}
+          title={joinDetails(sale.title, formatMoney(sale.amount))}
+          subtitle={t('sales.credited', { name: getUserName(sale.user_name) })}
           leading={<IconTile icon={Trophy} tone="success" />}
         >
           {Boolean(cancellationSummary) && (

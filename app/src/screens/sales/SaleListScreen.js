@@ -7,18 +7,14 @@ import { CardListSkeleton } from '../../components/feedback/CardListSkeleton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
-import { useCurrentUser } from '../../contexts/AuthContext';
 import { useSaleList } from '../../hooks/useSales';
 import { getCustomerName } from '../../utils/getCustomerName';
-import { getUserName } from '../../utils/getUserName';
-import { joinDetails } from '../../utils/joinDetails';
 import { SaleCard } from './SaleCard';
 
 const FILTERS = ['awaiting', 'registered', 'all'];
 
 export const SaleListScreen = ({ route }) => {
   const { t } = useTranslation();
-  const user = useCurrentUser();
   const [filter, setFilter] = useState(route.params?.filter ?? 'awaiting');
   const query = useSaleList(filter === 'all' ? undefined : filter);
   const awaitingCount = useSaleList('awaiting').data?.pages[0].awaiting_registration_count;
@@ -30,11 +26,7 @@ export const SaleListScreen = ({ route }) => {
   }));
 
   const renderSale = (sale) => (
-    <SaleCard
-      sale={sale}
-      title={getCustomerName(sale.prospect_name)}
-      caption={joinDetails(sale.title, sale.user_id !== user.id && getUserName(sale.user_name))}
-    />
+    <SaleCard sale={sale} title={getCustomerName(sale.prospect_name)} caption={sale.title} />
   );
 
   return (

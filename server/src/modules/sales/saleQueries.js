@@ -9,6 +9,14 @@ const SOLD_AT_KEYSET = {
   cursorSchema: z.tuple([instantField, idField]),
 };
 
+const selectShowcaseColour = ({ selectFrom }) =>
+  selectFrom('options')
+    .select('options.colour_hex')
+    .whereRef('options.model_id', '=', 'sales.model_id')
+    .where('options.kind', '=', 'colour')
+    .orderBy('options.sort_index')
+    .limit(1);
+
 /** Selects sales as the API returns them, each with its car's title, body style and paint. */
 export const selectSales = (transaction) =>
   transaction
@@ -28,7 +36,9 @@ export const selectSales = (transaction) =>
       fn
         .coalesce('quotes.body_style', 'models.body_style', 'used_cars.body_style')
         .as('body_style'),
-      fn.coalesce('quotes.colour_hex', 'used_cars.colour_hex').as('colour_hex'),
+      fn
+        .coalesce('quotes.colour_hex', 'used_cars.colour_hex', selectShowcaseColour)
+        .as('colour_hex'),
       'used_cars.vin',
       selectFrom('prospects')
         .select('name')

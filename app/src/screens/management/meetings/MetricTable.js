@@ -1,0 +1,48 @@
+import { TARGET_METRICS } from '@showlane/domain/management/meetingSchemas';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { Column } from '../../../components/layout/Column';
+import { Row } from '../../../components/layout/Row';
+import { SPACING } from '../../../constants/theme';
+
+const MetricCells = ({ renderCell, ...rowProps }) => (
+  <Row gap="sm" align="flex-end" {...rowProps}>
+    {TARGET_METRICS.map((metric) => (
+      <Column key={metric} flex={1}>
+        {renderCell(metric)}
+      </Column>
+    ))}
+  </Row>
+);
+
+/** A name above one cell for each target metric, so that four columns fit a small phone. */
+export const MetricRow = ({ name, renderCell, children }) => (
+  <Column gap="xs" style={styles.row}>
+    <AppText variant="label">{name}</AppText>
+    <MetricCells renderCell={renderCell} />
+    {children}
+  </Column>
+);
+
+/** A card of MetricRow children under the metrics' names. */
+export const MetricTable = ({ children }) => {
+  const { t } = useTranslation();
+  const renderHeading = (metric) => (
+    <AppText variant="caption" colour="secondary">
+      {t(`metrics.${metric}`)}
+    </AppText>
+  );
+
+  return (
+    <RowGroup>
+      <MetricCells aria-hidden renderCell={renderHeading} style={styles.row} />
+      {children}
+    </RowGroup>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.md },
+});

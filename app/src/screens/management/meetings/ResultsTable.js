@@ -1,0 +1,63 @@
+import Info from 'lucide-react-native/icons/info';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { HorizontalBar } from '../../../components/charts/HorizontalBar';
+import { AppText } from '../../../components/common/AppText';
+import { IconLabel } from '../../../components/common/IconLabel';
+import { getRowName } from '../../reports/getRowName';
+import { MetricRow, MetricTable } from './MetricTable';
+
+const ResultCell = ({ metric, figures, variant }) => {
+  const { t } = useTranslation();
+  const value = figures[metric];
+  const target = figures.targets[metric];
+  const hasTarget = target !== null;
+  const isMet = target > 0 && value >= target;
+  const label = t(hasTarget ? 'meetings.resultAgainstTarget' : 'meetings.result', {
+    metric: t(`metrics.${metric}`),
+    value,
+    target,
+  });
+
+  return (
+    <View accessible role="group" aria-label={label}>
+      <AppText
+        variant={variant}
+        colour={isMet ? 'success' : 'text'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {value}
+        {hasTarget && <AppText variant="caption" colour="secondary">{` / ${target}`}</AppText>}
+      </AppText>
+      <HorizontalBar value={Math.min(value, target ?? 0)} maxValue={target} isHighlighted={isMet} />
+    </View>
+  );
+};
+
+/** The team's figures for one day, then each person's, against the targets set for it. */
+export const ResultsTable = ({ results }) => {
+  const { t } = useTranslation();
+  const hasTargets = Object.values(results.totals.targets).some((target) => target !== null);
+
+  return (
+    <>
+      {!hasTargets && <IconLabel icon={Info} label={t('meetings.noTargetsThatDay')} />}
+      <MetricTable>
+        <MetricRow
+          name={t('meetings.wholeTeam')}
+          renderCell={(metric) => (
+            <ResultCell metric={metric} figures={results.totals} variant="figure" />
+          )}
+        />
+        {results.rows.map((row) => (
+          <MetricRow
+            key={row.id}
+            name={getRowName(row)}
+            renderCell={(metric) => <ResultCell metric={metric} figures={row} variant="row" />}
+          />
+        ))}
+      </MetricTable>
+    </>
+  );
+};

@@ -1,0 +1,108 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { AgendaRow } from '../../../components/activities/AgendaRow';
+import { AppText } from '../../../components/common/AppText';
+import { Avatar } from '../../../components/common/Avatar';
+import { IconTile } from '../../../components/common/IconTile';
+import { ListRow } from '../../../components/common/ListRow';
+import { RowGroup } from '../../../components/common/RowGroup';
+import { EmptyCard } from '../../../components/feedback/EmptyCard';
+import { Section } from '../../../components/layout/Section';
+import { TwoColumns } from '../../../components/layout/TwoColumns';
+import { ACTIVITY_APPEARANCE } from '../../../constants/prospectAppearance';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { getCustomerName } from '../../../utils/getCustomerName';
+import { joinDetails } from '../../../utils/joinDetails';
+
+const RowSection = ({ title, emptyState, children }) => (
+  <Section title={title}>
+    {children.length > 0 ? <RowGroup>{children}</RowGroup> : <EmptyCard {...emptyState} />}
+  </Section>
+);
+
+/** A colleague's appointments, overdue follow-ups and new leads, each opening its prospect. */
+export const TeamMemberDay = ({ day, onOpenProspect }) => {
+  const { t } = useTranslation();
+  const { formatDuration, formatElapsedTime, getDayOffset } = useFormatters();
+  const currentTime = useCurrentTime();
+  const appointments = day.agenda_items.filter((item) => getDayOffset(item.due_at) === 0);
+  const overdueItems = day.agenda_items.filter((item) => getDayOffset(item.due_at) < 0);
+
+  const getItemProps = (item, detail) => ({
+    title: getCustomerName(item.prospect_name),
+    subtitle: joinDetails(t(`activityTypes.${item.type}`), detail),
+    onPress: () => onOpenProspect(item.prospect_id),
+  });
+
+  const renderAppointment = (item) => (
+    <AgendaRow
+      key={item.id}
+      item={item}
+      timeCaption={formatDuration(item.duration_minutes)}
+      trailing={null}
+      {...getItemProps(item, item.note)}
+    />
+  );
+
+  const renderOverdueItem = (item) => (
+    <ListRow
+      key={item.id}
+      leading={<IconTile {...ACTIVITY_APPEARANCE[item.type]} />}
+      subtitleColour="danger"
+      hasChevron
+      {...getItemProps(item, t('activities.daysLate', { count: -getDayOffset(item.due_at) }))}
+    />
+  );
+
+  const renderLead = (lead) => (
+    <ListRow
+      key={lead.id}
+      title={lead.name}
+      subtitle={t('today.leadWaiting', {
+        lead: t(`today.leadKinds.${lead.source}`),
+        duration: formatElapsedTime(differenceInMinutes(currentTime, lead.created_at)),
+      })}
+      subtitleColour="info"
+      leading={<Avatar name={lead.name} tone="info" />}
+      hasChevron
+      onPress={() => onOpenProspect(lead.id)}
+    />
+  );
+
+  return (
+    <TwoColumns
+      start={
+        <RowSection
+          title={t('today.appointments')}
+          emptyState={{ icon: Calendar, message: t('management.noAppointments') }}
+        >
+          {appointments.map(renderAppointment)}
+        </RowSection>
+      }
+      end={
+        <>
+          <RowSection
+            title={t('today.overdueFollowUps')}
+            emptyState={{ icon: Check, tone: 'success', message: t('management.noOverdue') }}
+          >
+            {overdueItems.map(renderOverdueItem)}
+          </RowSection>
+          {day.omitted_overdue_count > 0 && (
+            <AppText colour="secondary">
+              {t('management.olderOverdue', { count: day.omitted_overdue_count })}
+            </AppText>
+          )}
+          <RowSection
+            title={t('management.newLeads')}
+            emptyState={{ icon: Check, tone: 'success', message: t('management.noLeads') }}
+          >
+            {day.uncontacted_leads.map(renderLead)}
+          </RowSection>
+        </>
+      }
+    />
+  );
+};

@@ -1,0 +1,58 @@
+import { getDayBounds } from '@showlane/domain/common/dates';
+import { idField, instantField } from '@showlane/domain/validation/fields';
+import { z } from '@showlane/domain/validation/zod';
+import { fetchPage } from '../../database/fetchPage.js';
+import { NotFoundError } from '../../http/errors.js';
+
+const FLAG_KEYSET = {
+  columns: ['flag.created_at', 'flag.id'],
+  direction: 'desc',
+  cursorSchema: z.tuple([instantField, idField]),
+};
+
+const selectFlags = (transaction) =>
+  transaction
+    .selectFrom('improvement_flags as flag')
+    .innerJoin('organisations as dealer', 'dealer.id', 'flag.dealer_id')
+    .innerJoin('organisations as source', 'source.id', 'flag.source_org_id')
+    .leftJoin('users as target', 'target.id', 'flag.target_user_id')
+    .leftJoin('users as author', 'author.id', 'flag.created_by')
+    .leftJoin('users as completer', 'completer.id', 'flag.done_by')
+    .selectAll('flag')
+    .select([
+      'dealer.name as dealer_name',
+      'source.name as source_org_name',
+      'target.name as target_user_name',
+      'author.name as created_by_name',
+      'completer.name as done_by_name',
+    ]);
+
+export function listFlags(transaction, { state, ...page }) {
+  const query = selectFlags(transaction);
+  return fetchPage(state ? query.where('state', '=', state) : query, FLAG_KEYSET, page);
+}
+
+export const getFlag = (transaction, id) =>
+  selectFlags(transaction)
+    .where('flag.id', '=', id)
+    .executeTakeFirstOrThrow(() => new NotFoundError('flag', id));
+
+export async function countOpenFlags(transaction) {
+  const { count } = await transaction
+    .selectFrom('improvement_flags')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .where('state', '=', 'open')
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** Lists the flags that `user` owns and that are open, or were completed on or after `date`. */
+export const listOwnFlagsOpenSince = (transaction, user, date) =>
+  selectFlags(transaction)
+    // Only a dealer's managers can see a flag against the dealer.
+    .where((eb) => eb('target_user_id', '=', user.id).or('target_org_id', '=', user.org_id))
+    .where((eb) =>
+      eb('state', '=', 'open').or('done_at', '>=', getDayBounds(date, user.time_zone).start),
+    )
+    .orderBy('flag.created_at', 'desc')
+    .execute();

@@ -1,0 +1,61 @@
+import { getDayBounds } from '@showlane/domain/common/dates';
+import { NotFoundError } from '../../http/errors.js';
+import { listTeamMembers } from '../team/teamQueries.js';
+import { getSalesToday } from '../today/getSalesToday.js';
+
+const EMPTY_COUNTS = {
+  appointment_count: 0,
+  done_count: 0,
+  overdue_count: 0,
+  uncontacted_count: 0,
+};
+
+const countByOwner = (transaction, table, dealerId, countName) =>
+  transaction
+    .selectFrom(table)
+    .select(({ fn }) => ['owner_id as id', fn.countAll().as(countName)])
+    .where('dealer_id', '=', dealerId)
+    .groupBy('owner_id');
+
+/** Lists `manager`'s colleagues, each with the counts of EMPTY_COUNTS for `date`. */
+export async function listTeamDay(transaction, manager, date) {
+  const { org_id: dealerId } = manager;
+  const { start, end } = getDayBounds(date, manager.time_zone);
+  const appointments = await countByOwner(
+    transaction,
+    'agenda_items',
+    dealerId,
+    'appointment_count',
+  )
+    .select(({ fn }) => fn.countAll().filterWhere('state', '=', 'done').as('done_count'))
+    .whereRef('user_id', '=', 'owner_id')
+    .where('due_at', '>=', start)
+    .where('due_at', '<', end)
+    .where('state', '<>', 'cancelled')
+    .execute();
+  const overdue = await countByOwner(transaction, 'planned_steps', dealerId, 'overdue_count')
+    .where('type', '<>', 'test_drive')
+    .where('due_at', '<', start)
+    .execute();
+  const uncontacted = await countByOwner(transaction, 'prospects', dealerId, 'uncontacted_count')
+    .where('status', '=', 'new')
+    .where('duplicate_of_id', 'is', null)
+    .where('erased_at', 'is', null)
+    .execute();
+
+  const counts = [...appointments, ...overdue, ...uncontacted];
+  const team = await listTeamMembers(transaction, dealerId);
+  return team
+    .filter(({ id }) => id !== manager.id)
+    .map((member) =>
+      Object.assign({ ...member, ...EMPTY_COUNTS }, ...counts.filter(({ id }) => id === member.id)),
+    );
+}
+
+/** Returns the appointments, overdue follow-ups and leads that a colleague sees on Today. */
+export async function getTeamMemberDay(transaction, manager, userId) {
+  const team = await listTeamMembers(transaction, manager.org_id);
+  const member = team.find(({ id }) => id === userId);
+  if (!member) throw new NotFoundError('team member', userId);
+  return getSalesToday(transaction, { ...manager, ...member });
+}

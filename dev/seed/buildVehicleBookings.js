@@ -28,7 +28,6 @@ function buildTestDrives({ histories }, vehicle) {
     bookings.push({
       ...getScopeColumns(history),
       customer_name: history.name,
-      customer_phone: history.phone,
       start,
       end: addMinutes(start, TEST_DRIVE_MINUTES),
       state: testDrive.state,

@@ -68,16 +68,16 @@ describe('getOccupiedPeriod', () => {
     assert.deepEqual(period, buildPeriod('10:00', '12:30'));
   });
 
-  it('uses the actual times of a returned booking', () => {
+  it('runs from an early check-out to the return', () => {
     const booking = buildBooking({
       state: 'returned',
-      checked_out_at: buildInstant('10:05'),
+      checked_out_at: buildInstant('09:55'),
       returned_at: buildInstant('10:40'),
     });
 
     assert.deepEqual(
       getOccupiedPeriod(booking, buildInstant('12:30')),
-      buildPeriod('10:05', '10:40'),
+      buildPeriod('09:55', '10:40'),
     );
   });
 });

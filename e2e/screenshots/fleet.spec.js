@@ -85,6 +85,7 @@ test('a test drive from booking to return', async ({ app }) => {
   await app.getControl('switch', 'Licence checked').click();
   await app.pressButton('Confirm check-out');
   await app.pressButton('Extend');
+  await expect(app.getText(/^Checked out/)).toBeHidden();
   await saveScreenshotWithText(app, 'extend', 'Extra time');
 
   await app.pressButton('Close');

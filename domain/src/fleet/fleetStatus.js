@@ -1,6 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { isAfter } from 'date-fns/isAfter';
 import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 
 const BOOKED_LEAD_MINUTES = 60;
 
@@ -33,9 +34,9 @@ export function getDetailedVehicleStatus(vehicle, now) {
 
 export const isVehicleBookable = ({ active, status }) => active && status !== 'maintenance';
 
-/** Returns the period for which the car was, or will be, away. An overdue car is away until `now`. */
+/** Returns the booked period, adjusted for an early check-out, the return, or a car overdue at `now`. */
 export const getOccupiedPeriod = (booking, now) => ({
-  start: new Date(booking.checked_out_at ?? booking.start),
+  start: min([booking.start, booking.checked_out_at ?? booking.start]),
   end:
     booking.state === 'out'
       ? max([booking.end, now])

@@ -69,6 +69,20 @@ describe('PATCH /bookings/:id', () => {
     assert.deepEqual(body.field_errors, { vehicle_id: 'vehicle_kind_differs' });
   });
 
+  it("refuses to rebook a closed prospect's missed test drive", async () => {
+    const { user, vehicle } = await createUserWithVehicle(context);
+    const prospect = await createProspect(user);
+    const booking = await createBooking(user, vehicle, {
+      prospect_id: prospect.id,
+      ...buildRelativePeriod(-90, -30),
+    });
+    await user.api.post(`/prospects/${prospect.id}/mark-lost`, { lost_reason: 'price' });
+
+    const { body } = await patchBooking(user, booking, buildFuturePeriod('10:00', '11:00'));
+
+    assert.equal(body.code, 'prospect_closed');
+  });
+
   it('extends a booking that is out', async () => {
     const { user, booking } = await createUserWithBooking(context);
     await checkOutBooking(user, booking);

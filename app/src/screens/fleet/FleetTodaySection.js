@@ -13,8 +13,8 @@ import { SPACING } from '../../constants/theme';
 import { NoShowButton } from './booking/NoShowButton';
 import { CallCustomerButton } from './CallCustomerButton';
 import { getBookingTitle, getVehicleTitle } from './fleetTitles';
+import { FleetVehicleImage } from './FleetVehicleImage';
 import { useFleetFormatters } from './useFleetFormatters';
-import { VehicleThumbnail } from './VehicleThumbnail';
 
 const TodayBookingRow = ({ booking, children, ...rowProps }) => {
   const navigation = useNavigation();
@@ -23,7 +23,7 @@ const TodayBookingRow = ({ booking, children, ...rowProps }) => {
     <ListRow
       title={getBookingTitle(booking)}
       subtitle={getVehicleTitle(booking.vehicle)}
-      leading={<VehicleThumbnail vehicle={booking.vehicle} />}
+      leading={<FleetVehicleImage vehicle={booking.vehicle} />}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
       {...rowProps}
     >

@@ -77,11 +77,12 @@ async function lockChangedSlot(transaction, user, booking) {
 
 export async function editBooking(transaction, user, id, { previous_values, ...changes }) {
   const prospectId = await findBookingProspectId(transaction, id);
-  if (prospectId) await lockWritableProspect(transaction, prospectId);
+  const prospect = prospectId && (await lockWritableProspect(transaction, prospectId));
 
   const booking = await lockBooking(transaction, id);
   assertNoEditConflict(booking, changes, previous_values);
   assertChangesAllowed(booking, changes);
+  if (prospect && booking.kind === 'test_drive' && changes.start) assertProspectOpen(prospect);
   if (changes.vehicle_id || changes.start || changes.end) {
     await lockChangedSlot(transaction, user, { ...booking, ...changes });
   }

@@ -1,6 +1,6 @@
 import { getCurrentDate, getDayBounds } from '@showlane/domain/common/dates';
 import { getVehicleStatus } from '@showlane/domain/fleet/fleetStatus';
-import { idField, noteField } from '@showlane/domain/validation/fields';
+import { buildTextField, idField, MAX_NAME_LENGTH } from '@showlane/domain/validation/fields';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import { z } from 'zod';
@@ -9,10 +9,12 @@ import { NotFoundError } from '../../http/errors.js';
 import { listCurrentAndNextBookings, listPeriodBookings } from './bookingListQueries.js';
 import { selectVehicles } from './vehicleQueries.js';
 
+const cursorTextField = buildTextField(MAX_NAME_LENGTH);
+
 const NAME_KEYSET = {
   columns: ['vehicles.dealer_name', 'vehicles.model_name', 'vehicles.plate', 'vehicles.id'],
   direction: 'asc',
-  cursorSchema: z.tuple([noteField, noteField, noteField, idField]),
+  cursorSchema: z.tuple([cursorTextField, cursorTextField, cursorTextField, idField]),
 };
 
 const listIds = (vehicles) => vehicles.map(({ id }) => id);

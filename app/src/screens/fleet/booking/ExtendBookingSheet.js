@@ -3,9 +3,11 @@ import { buildExtensionSchema } from '@showlane/domain/fleet/bookingSchemas';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { max } from 'date-fns/max';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField } from '../../../components/forms/ChoiceField';
+import { ChipGroup } from '../../../components/common/ChipGroup';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
+import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { useToast } from '../../../contexts/ToastContext';
 import { useAppForm } from '../../../hooks/useAppForm';
@@ -41,6 +43,7 @@ export const ExtendBookingSheet = ({ booking, onClose }) => {
       onClose();
     },
   });
+  const selectedEnd = useWatch({ control: form.control, name: 'end' });
 
   return (
     <FormSheet
@@ -50,12 +53,14 @@ export const ExtendBookingSheet = ({ booking, onClose }) => {
       submitLabel={t('fleet.extend.title')}
       onClose={onClose}
     >
-      <ChoiceField
-        control={form.control}
-        name="end"
-        label={t('fleet.extend.length')}
-        options={options}
-      />
+      <FieldFrame label={t('fleet.extend.length')}>
+        <ChipGroup
+          label={t('fleet.extend.length')}
+          options={options}
+          value={selectedEnd}
+          onChange={(end) => form.setValue('end', end, { shouldValidate: true })}
+        />
+      </FieldFrame>
       <DateTimeField control={form.control} name="end" label={t('fleet.extend.end')} />
     </FormSheet>
   );

@@ -1,8 +1,8 @@
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { getVehicleTitle } from '../fleetTitles';
+import { FleetVehicleImage } from '../FleetVehicleImage';
 import { useFleetFormatters } from '../useFleetFormatters';
-import { VehicleThumbnail } from '../VehicleThumbnail';
 
 /** The car that is leaving or coming back, and when it is booked. */
 export const BookingSummary = ({ booking }) => {
@@ -13,7 +13,7 @@ export const BookingSummary = ({ booking }) => {
       <ListRow
         title={getVehicleTitle(booking.vehicle)}
         subtitle={formatPeriod(booking)}
-        leading={<VehicleThumbnail vehicle={booking.vehicle} />}
+        leading={<FleetVehicleImage vehicle={booking.vehicle} />}
       />
     </RowGroup>
   );

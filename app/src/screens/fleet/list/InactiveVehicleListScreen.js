@@ -8,7 +8,7 @@ import { PagedList } from '../../../components/layout/PagedList';
 import { Screen } from '../../../components/layout/Screen';
 import { useVehicleList } from '../../../hooks/useVehicles';
 import { joinDetails } from '../../../utils/joinDetails';
-import { VehicleThumbnail } from '../VehicleThumbnail';
+import { FleetVehicleImage } from '../FleetVehicleImage';
 
 export const InactiveVehicleListScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export const InactiveVehicleListScreen = ({ navigation }) => {
       <ListRow
         title={vehicle.model_name}
         subtitle={joinDetails(vehicle.plate, t(`fleet.kinds.${vehicle.kind}`))}
-        leading={<VehicleThumbnail vehicle={vehicle} />}
+        leading={<FleetVehicleImage vehicle={vehicle} />}
         hasChevron
         onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
       />

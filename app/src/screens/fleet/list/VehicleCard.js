@@ -16,8 +16,8 @@ import { useContactLauncher } from '../../../hooks/useContactLauncher';
 import { joinDetails } from '../../../utils/joinDetails';
 import { DayStrip } from '../DayStrip';
 import { FleetStatusBadge } from '../FleetStatusBadge';
+import { FleetVehicleImage } from '../FleetVehicleImage';
 import { useFleetFormatters } from '../useFleetFormatters';
-import { VehicleThumbnail } from '../VehicleThumbnail';
 import { useAvailabilityText } from './useAvailabilityText';
 
 const OverdueCallButton = ({ booking }) => {
@@ -60,7 +60,7 @@ export const VehicleCard = ({ vehicle, range, now, isToday, isSelected, onPress 
         style={styles.main}
       >
         <Row>
-          <VehicleThumbnail vehicle={vehicle} width="32%" />
+          <FleetVehicleImage vehicle={vehicle} width="32%" />
           <View style={styles.text}>
             <Row gap="xs" justify="space-between" style={styles.titleRow}>
               <AppText variant="row">{vehicle.model_name}</AppText>

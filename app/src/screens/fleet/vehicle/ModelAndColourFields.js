@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/feedback/Notice';
 import { SelectField } from '../../../components/forms/SelectField';
-import { VehicleThumbnail } from '../VehicleThumbnail';
+import { FleetVehicleImage } from '../FleetVehicleImage';
 import { VehicleTileField } from '../VehicleTileField';
 
 // An edited vehicle's own model comes first, even if it has left the catalogue.
@@ -42,7 +42,7 @@ export const ModelAndColourFields = ({ form, catalogue, vehicle }) => {
     value: colour.colour_hex,
     label: colour.name,
     leading: (
-      <VehicleThumbnail vehicle={{ body_style: bodyStyle, colour_hex: colour.colour_hex }} />
+      <FleetVehicleImage vehicle={{ body_style: bodyStyle, colour_hex: colour.colour_hex }} />
     ),
   }));
 

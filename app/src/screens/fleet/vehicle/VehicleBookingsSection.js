@@ -19,21 +19,29 @@ import { useFleetFormatters } from '../useFleetFormatters';
 const UNMARKED_STATUSES = ['booked', 'returned'];
 
 const BookingRow = ({ booking, now }) => {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatPeriod } = useFleetFormatters();
+  const { formatNearTime, formatPeriod } = useFleetFormatters();
   const status = getBookingStatus(booking, now);
-  const isOverdue = status === 'overdue';
+  const rowProps = {
+    title: getBookingTitle(booking),
+    subtitle: formatPeriod(booking),
+    onPress: () => navigation.push('BookingDetail', { bookingId: booking.id }),
+  };
 
-  return (
-    <ListRow
-      title={getBookingTitle(booking)}
-      subtitle={formatPeriod(booking)}
-      trailing={!UNMARKED_STATUSES.includes(status) && <FleetStatusBadge status={status} />}
-      trailingControl={isOverdue && <CallCustomerButton booking={booking} variant="accent" />}
-      hasChevron={UNMARKED_STATUSES.includes(status)}
-      onPress={() => navigation.push('BookingDetail', { bookingId: booking.id })}
-    />
-  );
+  if (status === 'overdue') {
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle={t('fleet.overdueSince', { time: formatNearTime(booking.end) })}
+        subtitleColour="danger"
+        hasChevron={!booking.customer_phone}
+        trailingControl={<CallCustomerButton booking={booking} variant="accent" />}
+      />
+    );
+  }
+  if (UNMARKED_STATUSES.includes(status)) return <ListRow {...rowProps} hasChevron />;
+  return <ListRow {...rowProps} trailing={<FleetStatusBadge status={status} />} />;
 };
 
 /** The "upcoming" or "past" bookings that `query` pages through. */

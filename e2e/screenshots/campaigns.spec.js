@@ -20,7 +20,7 @@ test('the list and each kind of detail', async ({ app }) => {
   await app.pressButton('Back');
 
   await app.pressButton(/Late opening/);
-  await expect(app.getText(/^Left out/)).toBeVisible();
+  await expect(app.getText(/left out$/)).toBeVisible();
   await app.saveScreenshot('campaigns-detail-draft');
   await app.pressButton('Send');
   await app.saveScreenshot('campaigns-confirm');
@@ -34,7 +34,7 @@ test('the builder', async ({ app }) => {
   await app.pressButton('New campaign');
   await app.fillField('Campaign name', 'Spring open weekend');
   await app.getControl('checkbox', 'Lost').click();
-  await expect(app.getText(/^Left out/)).toBeVisible();
+  await expect(app.getText(/left out$/)).toBeVisible();
   await app.saveScreenshot('campaigns-form-audience');
 
   await app.pressButton('Next');
@@ -64,7 +64,7 @@ test('a channel that is not configured', async ({ app, page }) => {
   });
   await openCampaigns(app, MANAGER);
   await app.pressButton('New campaign');
-  await expect(app.getText(/^Left out/)).toBeVisible();
+  await expect(app.getText(/left out$/)).toBeVisible();
   await app.saveScreenshot('campaigns-form-unconfigured');
 });
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppButton } from '../../components/common/AppButton';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -19,6 +20,7 @@ export const CampaignForm = ({ title, draft, options }) => {
   const navigation = useNavigation();
   const showToast = useToast();
   const { isShort } = useLayout();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
   const handleSaved = ({ campaign, isForReview }) => {
     if (!isForReview) showToast(t('campaigns.draftSaved'));
@@ -47,7 +49,7 @@ export const CampaignForm = ({ title, draft, options }) => {
           onChange={changeStep}
         />
       )}
-      {isAudienceStep && <RecipientCountCard query={countsQuery} />}
+      {isAudienceStep && !isKeyboardVisible && <RecipientCountCard query={countsQuery} />}
     </>
   );
 

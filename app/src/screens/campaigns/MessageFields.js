@@ -17,6 +17,8 @@ import { MessagePreview } from './MessagePreview';
 import { SmsLengthMeter } from './SmsLengthMeter';
 
 const BODY_MIN_HEIGHT = 132;
+// A longer text scrolls in its field, so that the SMS length stays above the keyboard.
+const BODY_MAX_HEIGHT = 180;
 
 export const MessageFields = ({ form, channel, options }) => {
   const { t } = useTranslation();
@@ -72,4 +74,7 @@ export const MessageFields = ({ form, channel, options }) => {
   );
 };
 
-const styles = StyleSheet.create({ body: { minHeight: BODY_MIN_HEIGHT }, hint: { flex: 1 } });
+const styles = StyleSheet.create({
+  body: { minHeight: BODY_MIN_HEIGHT, maxHeight: BODY_MAX_HEIGHT },
+  hint: { flex: 1 },
+});

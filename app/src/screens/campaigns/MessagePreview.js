@@ -50,17 +50,23 @@ const EmailPreview = ({ campaign }) => {
 };
 
 /** An e-mail or SMS as a recipient with the sample name would receive it. */
-export const MessagePreview = ({ campaign }) =>
-  campaign.channel === 'sms' ? (
-    <SmsPreview campaign={campaign} />
-  ) : (
-    <EmailPreview campaign={campaign} />
+export const MessagePreview = ({ campaign }) => {
+  const { t } = useTranslation();
+  const ChannelPreview = campaign.channel === 'sms' ? SmsPreview : EmailPreview;
+  return (
+    <Column gap="sm">
+      <ChannelPreview campaign={campaign} />
+      <AppText variant="caption" colour="secondary">
+        {t('campaigns.sampleNameHint')}
+      </AppText>
+    </Column>
   );
+};
 
 const styles = StyleSheet.create({
   bubble: {
     alignSelf: 'flex-start',
-    maxWidth: '90%',
+    maxWidth: '100%',
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.sheet,

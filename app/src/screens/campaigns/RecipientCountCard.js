@@ -1,7 +1,7 @@
 import sum from 'lodash/sum';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
@@ -32,19 +32,22 @@ const RecipientCounts = ({ counts, isStale }) => {
   return (
     <Column gap="sm">
       <Row justify="space-between">
-        <AppText variant="figure" colour={isStale ? 'secondary' : 'text'}>
+        <AppText variant="figure" colour={isStale ? 'secondary' : 'text'} style={styles.headline}>
           {headline}
         </AppText>
         {isStale && <ActivityIndicator color={secondary} aria-label={t('common.loading')} />}
+        {!isStale && exclusions.length > 0 && (
+          <AppText variant="captionStrong" colour="secondary">
+            {formatCount('campaigns.leftOutCount', totalCount - counts.recipient_count)}
+          </AppText>
+        )}
       </Row>
       <ProportionBar
         totalCount={totalCount}
         parts={[{ count: counts.recipient_count, colour: 'accent' }]}
       />
       <AppText variant="caption" colour="secondary">
-        {exclusions.length > 0
-          ? t('campaigns.leftOut', { exclusions: joinDetails(...exclusions) })
-          : t(noExclusionsKey)}
+        {exclusions.length > 0 ? joinDetails(...exclusions) : t(noExclusionsKey)}
       </AppText>
     </Column>
   );
@@ -79,3 +82,5 @@ export const RecipientCountCard = ({ query }) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({ headline: { flexShrink: 1 } });

@@ -4,14 +4,15 @@ import Heading from 'lucide-react-native/icons/heading';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '../../components/common/RoundButton';
 import { TextField } from '../../components/forms/TextField';
-import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
+import { SPACING } from '../../constants/theme';
 import { useSelectionEditor } from '../../hooks/useSelectionEditor';
 
-const BODY_MIN_HEIGHT = 200;
+// A longer text scrolls in its field, so that the toolbar stays in reach.
+const BODY_HEIGHT = 220;
 
 function prefixLines(prefix, { textBefore, selectedText }) {
   const isAtLineStart = textBefore === '' || textBefore.endsWith('\n');
@@ -45,7 +46,10 @@ export const NewsBodyField = ({ form }) => {
   };
 
   return (
-    <Column gap="sm">
+    <View>
+      <Row gap="sm" justify="flex-end" style={styles.toolbar}>
+        {FORMATS.map(renderFormatButton)}
+      </Row>
       <TextField
         control={form.control}
         name="body"
@@ -55,9 +59,12 @@ export const NewsBodyField = ({ form }) => {
         inputStyle={styles.body}
         onSelectionChange={handleSelectionChange}
       />
-      <Row gap="sm">{FORMATS.map(renderFormatButton)}</Row>
-    </Column>
+    </View>
   );
 };
 
-const styles = StyleSheet.create({ body: { minHeight: BODY_MIN_HEIGHT } });
+const styles = StyleSheet.create({
+  // Shares a line with the field's label.
+  toolbar: { zIndex: 1, marginBottom: -SPACING.lg },
+  body: { height: BODY_HEIGHT },
+});

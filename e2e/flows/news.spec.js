@@ -11,7 +11,8 @@ test('opening the latest news from Today marks it read', async ({ app, backend }
   await expect(app.getControl('heading', 'Late opening')).toBeVisible();
   await app.pressButton('Back');
 
-  await expect(app.getControl('button', /Late opening.*Today$/)).toBeVisible();
+  await expect(app.getControl('button', /Late opening/)).toBeVisible();
+  await expect(app.getControl('img', 'Unread')).toBeHidden();
 });
 
 test('a manager publishes, corrects and withdraws an item', async ({ app, backend }) => {

@@ -1,3 +1,5 @@
+import { startCampaign } from '../../server/test/support/campaignFactories.js';
+import { createUser } from '../../server/test/support/factories.js';
 import { expect, test } from '../support/fixtures.js';
 
 const MANAGER = { email: 'manager@showlane.test' };
@@ -89,4 +91,22 @@ test('the list when empty, loading, failed and offline', async ({ app, page }) =
   await app.chooseOption('Sending');
   await expect(app.getText('This needs a connection')).toBeVisible();
   await app.saveScreenshot('campaigns-list-offline');
+});
+
+test("a customer's e-mail and unsubscribe pages", async ({ app, backend, page }) => {
+  const director = await createUser(backend, { role: 'director', name: 'Niamh Foley' });
+  await startCampaign(director, { channel: 'email', segment: { statuses: ['quoted'] } });
+  await backend.runQueuedJobs();
+  const { html } = backend.smtpServer.messages.at(-1);
+
+  await page.setContent(html.replaceAll(backend.config.publicUrl, backend.url));
+  await app.saveScreenshot('campaigns-email');
+
+  await app.getControl('link', 'Unsubscribe').click();
+  await expect(app.getControl('heading', 'Unsubscribe?')).toBeVisible();
+  await app.saveScreenshot('campaigns-unsubscribe');
+
+  await app.pressButton('Unsubscribe');
+  await expect(app.getControl('heading', 'You are unsubscribed')).toBeVisible();
+  await app.saveScreenshot('campaigns-unsubscribed');
 });

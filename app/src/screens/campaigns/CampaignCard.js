@@ -64,7 +64,7 @@ export const CampaignCard = ({ campaign, onPress }) => {
         <IconTile {...CHANNEL_APPEARANCE[campaign.channel]} />
         <Column gap="xs" flex={1}>
           <Row gap="sm" align="flex-start">
-            <AppText variant="row" numberOfLines={2} style={styles.name}>
+            <AppText variant="row" numberOfLines={3} style={styles.name}>
               {campaign.name}
             </AppText>
             <CampaignStateBadge campaign={campaign} />

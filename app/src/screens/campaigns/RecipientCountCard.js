@@ -31,8 +31,8 @@ const RecipientCounts = ({ counts, isStale }) => {
 
   return (
     <Column gap="sm">
-      <Row justify="space-between">
-        <AppText variant="figure" colour={isStale ? 'secondary' : 'text'} style={styles.headline}>
+      <Row gap="xs" justify="space-between" style={styles.headline}>
+        <AppText variant="figure" colour={isStale ? 'secondary' : 'text'}>
           {headline}
         </AppText>
         {isStale && <ActivityIndicator color={secondary} aria-label={t('common.loading')} />}
@@ -83,4 +83,4 @@ export const RecipientCountCard = ({ query }) => {
   );
 };
 
-const styles = StyleSheet.create({ headline: { flexShrink: 1 } });
+const styles = StyleSheet.create({ headline: { flexWrap: 'wrap' } });

@@ -9,6 +9,7 @@ import times from 'lodash/times';
 import upperFirst from 'lodash/upperFirst';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Notice } from '../../components/feedback/Notice';
 import { Column } from '../../components/layout/Column';
@@ -69,7 +70,7 @@ export const SmsLengthMeter = ({ body, optOutUrl, onBodyChange }) => {
           </Column>
         ))}
       </Row>
-      <Row justify="space-between">
+      <Row gap="xs" justify="space-between" style={styles.counts}>
         <AppText variant="captionStrong" colour={colour}>
           {t('campaigns.sms.segments', { segmentCount, limit: MAX_SMS_SEGMENT_COUNT })}
         </AppText>
@@ -89,3 +90,5 @@ export const SmsLengthMeter = ({ body, optOutUrl, onBodyChange }) => {
     </Column>
   );
 };
+
+const styles = StyleSheet.create({ counts: { flexWrap: 'wrap' } });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import upperFirst from 'lodash/upperFirst';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,12 +20,12 @@ export const NewsCard = ({ newsItem }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { accent } = useColours();
-  const { formatRelativeDay } = useFormatters();
+  const { formatShortDate } = useFormatters();
   const excerpt = useMemo(() => extractExcerpt(newsItem.body_start), [newsItem.body_start]);
   const details = joinDetails(
     t(`news.kinds.${newsItem.kind}`),
     newsItem.org_name,
-    upperFirst(formatRelativeDay(newsItem.published_at)),
+    formatShortDate(newsItem.published_at),
   );
 
   return (

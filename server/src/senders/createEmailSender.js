@@ -30,7 +30,7 @@ function getFailureReason(error) {
  * `{ providerId }` or rejects with a SendError.
  */
 export function createEmailSender({ smtpUrl, emailFrom }) {
-  if (!smtpUrl || !emailFrom) return null;
+  if (!smtpUrl) return null;
 
   // nodemailer reads its options from the URL's query, where the operator's own values win.
   const url = new URL(smtpUrl);

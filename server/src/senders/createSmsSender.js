@@ -16,7 +16,7 @@ async function postMessage({ smsGatewayUrl, smsGatewayToken }, message) {
       method: 'POST',
       headers: {
         'content-type': 'application/json',
-        ...(smsGatewayToken && { authorization: `Bearer ${smsGatewayToken}` }),
+        authorization: `Bearer ${smsGatewayToken}`,
       },
       body: JSON.stringify(message),
       // A followed redirect becomes a GET, whose 200 would pass for an accepted message.

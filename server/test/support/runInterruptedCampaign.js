@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import path from 'node:path';
 import { setInterval } from 'node:timers/promises';
@@ -17,6 +18,7 @@ const spawnServer = (context, smtpUrl) =>
     env: {
       ...DEVELOPMENT_ENVIRONMENT,
       DATABASE_URL: context.config.databaseUrl,
+      TOKEN_SECRET: randomBytes(32).toString('hex'),
       SMTP_URL: smtpUrl,
       HOST: '127.0.0.1',
       PORT: '0',

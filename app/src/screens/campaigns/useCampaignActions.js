@@ -8,6 +8,7 @@ import {
   useSendCampaign,
   useShareAddressFile,
 } from '../../hooks/useCampaigns';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { describeError } from '../../utils/describeError';
 import { useFormatCount } from './useFormatCount';
 
@@ -20,7 +21,7 @@ export function useCampaignActions(campaign) {
   const formatCount = useFormatCount();
   const sendMutation = useSendCampaign();
   const retryMutation = useRetryCampaign();
-  const deleteMutation = useDeleteCampaign();
+  const confirmDeletion = useConfirmedMutation(useDeleteCampaign());
   const shareMutation = useShareAddressFile();
 
   const onError = (error) => showToast(describeError(error));
@@ -50,19 +51,18 @@ export function useCampaignActions(campaign) {
     if (isConfirmed) retryMutation.mutate(campaign.id, { onError });
   }
 
-  async function deleteDraft() {
-    const isConfirmed = await askConfirmation({
-      title: t('campaigns.confirmDelete.title'),
-      message: t('campaigns.confirmDelete.message', { name: campaign.name }),
-      confirmLabel: t('campaigns.deleteDraft'),
-      isDestructive: true,
+  const deleteDraft = () =>
+    confirmDeletion({
+      question: {
+        title: t('campaigns.confirmDelete.title'),
+        message: t('campaigns.confirmDelete.message', { name: campaign.name }),
+        confirmLabel: t('campaigns.deleteDraft'),
+        isDestructive: true,
+      },
+      variables: campaign.id,
+      successMessage: t('campaigns.draftDeleted'),
+      onSuccess: navigation.goBack,
     });
-    const onSuccess = () => {
-      showToast(t('campaigns.draftDeleted'));
-      navigation.goBack();
-    };
-    if (isConfirmed) deleteMutation.mutate(campaign.id, { onError, onSuccess });
-  }
 
   return {
     isBusy: sendMutation.isPending || retryMutation.isPending || shareMutation.isPending,

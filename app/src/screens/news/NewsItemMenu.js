@@ -3,35 +3,26 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { MenuButton } from '../../components/layout/MenuButton';
-import { useConfirm } from '../../contexts/ConfirmContext';
-import { useToast } from '../../contexts/ToastContext';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useWithdrawNewsItem } from '../../hooks/useNews';
-import { describeError } from '../../utils/describeError';
 
 export const NewsItemMenu = ({ newsItem }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const askConfirmation = useConfirm();
-  const showToast = useToast();
-  const withdrawNewsItem = useWithdrawNewsItem();
+  const confirmWithdrawal = useConfirmedMutation(useWithdrawNewsItem());
 
-  const handleWithdrawPress = async () => {
-    const isConfirmed = await askConfirmation({
-      title: t('news.confirmWithdraw.title'),
-      message: t('news.confirmWithdraw.message'),
-      confirmLabel: t('news.withdraw'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-
-    withdrawNewsItem.mutate(newsItem.id, {
-      onError: (error) => showToast(describeError(error)),
-      onSuccess: () => {
-        showToast(t('news.withdrawn'));
-        navigation.goBack();
+  const handleWithdrawPress = () =>
+    confirmWithdrawal({
+      question: {
+        title: t('news.confirmWithdraw.title'),
+        message: t('news.confirmWithdraw.message'),
+        confirmLabel: t('news.withdraw'),
+        isDestructive: true,
       },
+      variables: newsItem.id,
+      successMessage: t('news.withdrawn'),
+      onSuccess: navigation.goBack,
     });
-  };
 
   const items = [
     {

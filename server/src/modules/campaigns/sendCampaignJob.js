@@ -13,7 +13,7 @@ import {
 
 const TASK_NAME = 'send_campaign';
 
-/** The size of nodemailer's connection pool, and so the most messages that a crash leaves unconfirmed. */
+/** Matches nodemailer's pool size. A crash leaves at most this many messages unconfirmed. */
 export const MAX_MESSAGES_IN_FLIGHT = 5;
 
 // A run is short and enqueues the next, so that a shutdown or another campaign never waits long.

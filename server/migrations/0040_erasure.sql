@@ -21,6 +21,25 @@ LANGUAGE sql STABLE ROWS 5 SECURITY DEFINER SET search_path = public, pg_temp AS
     AND related.duplicate_of_id IS DISTINCT FROM subject.id
 $$;
 
+-- Meeting actions and flag notes are free text with no link to the person whom they mention.
+-- A phone is matched by its last seven digits, which every way of writing it shares.
+CREATE FUNCTION redact_mentions(org_id uuid, name text, email text, phone text) RETURNS void
+LANGUAGE plpgsql AS $$
+DECLARE
+  punctuation constant text := '([!-/:-@[-`{-~])';
+  pattern text := nullif(concat_ws('|',
+    '(?<!\w)' || regexp_replace(nullif(name, ''), punctuation, '\\\1', 'g') || '(?!\w)',
+    regexp_replace(email, punctuation, '\\\1', 'g'),
+    array_to_string(string_to_array(right(phone, 7), NULL), '[ .-]?')
+  ), '');
+  dealer_ids uuid[] := ARRAY(SELECT list_organisation_descendants(org_id));
+BEGIN
+  UPDATE meeting_actions SET text = regexp_replace(text, pattern, '…', 'gi')
+  WHERE dealer_id = ANY (dealer_ids) AND text ~* pattern;
+  UPDATE improvement_flags SET note = regexp_replace(note, pattern, '…', 'gi')
+  WHERE dealer_id = ANY (dealer_ids) AND note ~* pattern;
+END $$;
+
 -- Statuses, dates and amounts stay, and no booking is cancelled, so every figure stays the same.
 CREATE FUNCTION erase_prospect(subject prospects) RETURNS void
 LANGUAGE plpgsql AS $$
@@ -39,7 +58,7 @@ BEGIN
 
   UPDATE quotes SET trade_in_description = NULL WHERE prospect_id = subject.id;
 
-  -- A courtesy car can be booked under a typed name and phone, with no link to the prospect.
+  -- A booking with no prospect is matched by its phone, and one with no phone by its name.
   UPDATE bookings SET customer_name = '', customer_phone = NULL, calendar_event_id = NULL
   WHERE dealer_id = subject.dealer_id
     AND coalesce(
@@ -50,6 +69,8 @@ BEGIN
 
   UPDATE used_cars SET status = 'in_stock', reserved_prospect_id = NULL
   WHERE reserved_prospect_id = subject.id;
+
+  PERFORM redact_mentions(subject.dealer_id, subject.name, subject.email, subject.phone);
 END $$;
 
 CREATE FUNCTION erase_user(subject users) RETURNS void
@@ -57,6 +78,7 @@ LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE users SET name = '', email = NULL, active = false, erased_at = now() WHERE id = subject.id;
   DELETE FROM user_passwords WHERE user_id = subject.id;
+  PERFORM redact_mentions(subject.org_id, subject.name, subject.email, NULL);
 END $$;
 
 CREATE FUNCTION complete_deletion_request(kind text, erased_id uuid) RETURNS void
@@ -91,6 +113,7 @@ BEGIN
 END $$;
 
 REVOKE EXECUTE ON FUNCTION
-  list_related_prospects, erase_prospect, erase_user, complete_deletion_request, process_deletion_request
+  list_related_prospects, redact_mentions, erase_prospect, erase_user, complete_deletion_request,
+  process_deletion_request
   FROM PUBLIC;
 GRANT EXECUTE ON FUNCTION list_related_prospects, process_deletion_request TO showlane_admin;

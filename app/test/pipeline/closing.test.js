@@ -23,7 +23,7 @@ async function openProspectList({ email = SALES_EMAIL, plannedTypes = [], ...val
   const prospect = buildProspect({ owner_id: fakeApi.getUser(email).id, ...values });
   fakeApi.prospects.set(prospect.id, prospect);
   for (const type of plannedTypes) {
-    const activity = buildActivity({ prospect_id: prospect.id, type });
+    const activity = buildActivity({ prospect_id: prospect.id, type, state: 'open' });
     fakeApi.activities.set(activity.id, activity);
   }
   fakeApi.setHandler('GET /catalogue', () => ({
@@ -125,7 +125,7 @@ describe('the duplicate warning', () => {
     fakeApi.setHandler('POST /prospects/duplicate-check', () => ({
       items: [{ id: null, name: null, owner_name: 'Conor Walsh' }],
     }));
-    await pressButton('Add prospect');
+    await pressButton('New prospect');
 
     await fillField('Phone', '087 999 8888');
 
@@ -136,7 +136,7 @@ describe('the duplicate warning', () => {
   it('matches a record on the device while offline', async () => {
     const { services } = await openProspectList({ phone: '+353850123456' });
     act(() => services.network.setReachable(false));
-    await pressButton('Add prospect');
+    await pressButton('New prospect');
 
     await fillField('Phone', '085-012 3456');
 

@@ -11,6 +11,11 @@ import { createColleague, createProspect, createUser, getRow } from '../support/
 import { findColumnsContaining } from '../support/findColumnsContaining.js';
 import { createBooking, createVehicle } from '../support/fleetFactories.js';
 import {
+  createFlag,
+  insertMeetingAction,
+  insertPastMeeting,
+} from '../support/managementFactories.js';
+import {
   closeAsDuplicate,
   createSale,
   createSalesTeam,
@@ -28,11 +33,20 @@ import { createUsedCar, fetchUsedCar, reserveUsedCar } from '../support/stockFac
 
 const context = await setUpTestContext();
 
+/** Writes `text` into a meeting action and an improvement flag at the manager's dealer. */
+async function createMentions(manager, text) {
+  await insertMeetingAction(context, await insertPastMeeting(context, manager), manager, { text });
+  const director = await createUser(context, { role: 'director' });
+  await createFlag(director, { target_org_id: manager.org_id, note: text });
+}
+
 /** Creates a prospect with `details`, and every kind of record that can hold a copy of them. */
 async function createProspectWithHistory(manager, details) {
   const prospect = await createRecipient(manager, details);
   await closeAsDuplicate(manager, await createRecipient(manager, details), prospect);
-  await insertActivity(context, prospect, { note: `Ring ${details.name} on ${details.phone}` });
+  const note = `Reach ${details.name} on ${details.phone} or ${details.email}`;
+  await insertActivity(context, prospect, { note });
+  await createMentions(manager, note);
 
   const vehicle = await createVehicle(context, manager);
   await createBooking(manager, vehicle, { prospect_id: prospect.id });
@@ -94,6 +108,17 @@ describe('erasing a prospect', () => {
     await eraseProspect(context, salesperson, prospect);
 
     assert.equal((await getRow(context, 'prospects', relative.id)).name, 'Dev');
+  });
+
+  it('treats pattern characters in their name as plain text', async () => {
+    const { manager, prospect } = await createSalesTeam(context, { name: 'A+ Vans (Cork' });
+    const meeting = await insertPastMeeting(context, manager);
+    const text = 'Visit a+ vans (cork and AA Vans';
+    const action = await insertMeetingAction(context, meeting, manager, { text });
+
+    await eraseProspect(context, manager, prospect);
+
+    assert.equal((await getRow(context, 'meeting_actions', action.id)).text, 'Visit … and AA Vans');
   });
 
   it('cancels their open activities', async () => {
@@ -173,6 +198,7 @@ describe('erasing a user', () => {
     const { manager } = await createSalesTeam(context);
     const user = await createColleague(context, manager, { name: 'Barnaby Thistlewood' });
     await createSale(context, user, await createProspect(user));
+    await createMentions(manager, `Coach ${user.name} (${user.email})`);
 
     await eraseUser(user);
 

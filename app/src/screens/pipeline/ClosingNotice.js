@@ -1,4 +1,5 @@
-import { isOpenItem } from '@showlane/domain/activities/agendaItemState';
+import { isOpenItem, isTestDrive } from '@showlane/domain/activities/agendaItemState';
+import partition from 'lodash/partition';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { Notice } from '../../components/feedback/Notice';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -7,12 +8,10 @@ import { describeCancellations } from './describeCancellations';
 /** Says what closing `prospect` will cancel. A reservation of `soldCarId` becomes its sale. */
 export const ClosingNotice = ({ prospect, soldCarId }) => {
   const currentTime = useCurrentTime();
-  const openItems = prospect.agenda_items.filter(isOpenItem);
+  const [testDrives, followUps] = partition(prospect.agenda_items.filter(isOpenItem), isTestDrive);
   const message = describeCancellations('closing.willCancel', {
-    follow_up_count: openItems.filter(({ type }) => type !== 'test_drive').length,
-    test_drive_count: openItems.filter(
-      (item) => item.type === 'test_drive' && new Date(item.due_at) > currentTime,
-    ).length,
+    follow_up_count: followUps.length,
+    test_drive_count: testDrives.filter((item) => new Date(item.due_at) > currentTime).length,
     reservation_count: prospect.reserved_cars.filter(({ id }) => id !== soldCarId).length,
   });
   return message ? <Notice icon={CalendarX} message={message} /> : null;

@@ -42,7 +42,7 @@ const getFunnel = async (transaction, scope) => ({
   funnel: buildFunnel(await listBreakdown(transaction, scope, 'prospect_count', 'furthest_status')),
 });
 
-/** The dashboard's independent parts, slowest first. Their results merge into one response. */
+/** The dashboard's independent parts. Their results merge into one response. */
 export const KPI_DASHBOARD_PARTS = [
   getCurrentFigures,
   getPreviousFigures,

@@ -95,7 +95,7 @@ function buildMeetings({ clock, users }, dealer) {
     results_date: clock.getDate(days[dayIndex + 1] ?? day - 1),
     targets: team.map(({ id }) => ({
       user_id: id,
-      activity_count: pickInteger(2, 4),
+      activity_count: pickInteger(1, 3),
       test_drive_count: 1,
       quote_count: pickInteger(1, 2),
       sales_count: 1,

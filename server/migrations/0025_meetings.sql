@@ -46,18 +46,3 @@ CREATE POLICY dealer_scope ON meeting_actions TO showlane_dealer
 CREATE POLICY region_scope ON meeting_actions FOR SELECT TO showlane_region
   USING (dealer_id = ANY (ARRAY(SELECT id FROM current_region_dealers)));
 CREATE POLICY national_scope ON meeting_actions FOR SELECT TO showlane_national USING (true);
-
--- An action has no link to a prospect, but its text often names one.
-CREATE FUNCTION redact_meeting_actions() RETURNS trigger
-LANGUAGE plpgsql AS $$
-DECLARE
-  name_pattern text := '(?<!\w)' || regexp_replace(OLD.name, '([!-/:-@[-`{-~])', '\\\1', 'g') || '(?!\w)';
-BEGIN
-  UPDATE meeting_actions SET text = regexp_replace(text, name_pattern, '…', 'gi')
-  WHERE dealer_id = OLD.dealer_id AND text ~* name_pattern;
-  RETURN NULL;
-END $$;
-
-CREATE TRIGGER redact_meeting_actions AFTER UPDATE OF erased_at ON prospects
-  FOR EACH ROW WHEN (NEW.erased_at IS NOT NULL AND OLD.name <> '')
-  EXECUTE FUNCTION redact_meeting_actions();

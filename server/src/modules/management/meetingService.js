@@ -1,5 +1,6 @@
 import { addDaysToDate, getCurrentDate } from '@showlane/domain/common/dates';
 import { getUserTargets } from '@showlane/domain/management/targets';
+import sortBy from 'lodash/sortBy.js';
 import { createRecordOnce } from '../../database/createRecordOnce.js';
 import { ConflictError, FieldError, RuleError } from '../../http/errors.js';
 import { listTeamMembers } from '../team/teamQueries.js';
@@ -40,7 +41,7 @@ export async function getMeetingDetail(transaction, id) {
   const meeting = await getMeeting(transaction, id);
   return {
     ...meeting,
-    targets: await addTargetNames(transaction, meeting.targets),
+    targets: sortBy(await addTargetNames(transaction, meeting.targets), 'name'),
     actions: await listActionsById(transaction, meeting.actions),
     results: await getDayResults(transaction, meeting.dealer_id, meeting.results_date),
   };

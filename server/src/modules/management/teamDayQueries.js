@@ -10,41 +10,37 @@ const EMPTY_COUNTS = {
   uncontacted_count: 0,
 };
 
-const countByOwner = (transaction, table, dealerId, countName) =>
-  transaction
-    .selectFrom(table)
-    .select(({ fn }) => ['owner_id as id', fn.countAll().as(countName)])
-    .where('dealer_id', '=', dealerId)
-    .groupBy('owner_id');
-
 /** Lists `manager`'s colleagues, each with the counts of EMPTY_COUNTS for `date`. */
 export async function listTeamDay(transaction, manager, date) {
-  const { org_id: dealerId } = manager;
+  const team = await listTeamMembers(transaction, manager.org_id);
+  const memberIds = team.map(({ id }) => id);
+  // Naming the owners lets the planner use the indexes that start with owner_id.
+  const countByOwner = (table, countName) =>
+    transaction
+      .selectFrom(table)
+      .select(({ fn }) => ['owner_id as id', fn.countAll().as(countName)])
+      .where('owner_id', 'in', memberIds)
+      .groupBy('owner_id');
+
   const { start, end } = getDayBounds(date, manager.time_zone);
-  const appointments = await countByOwner(
-    transaction,
-    'agenda_items',
-    dealerId,
-    'appointment_count',
-  )
+  const appointments = await countByOwner('agenda_items', 'appointment_count')
     .select(({ fn }) => fn.countAll().filterWhere('state', '=', 'done').as('done_count'))
     .whereRef('user_id', '=', 'owner_id')
     .where('due_at', '>=', start)
     .where('due_at', '<', end)
     .where('state', '<>', 'cancelled')
     .execute();
-  const overdue = await countByOwner(transaction, 'planned_steps', dealerId, 'overdue_count')
+  const overdue = await countByOwner('planned_steps', 'overdue_count')
     .where('type', '<>', 'test_drive')
     .where('due_at', '<', start)
     .execute();
-  const uncontacted = await countByOwner(transaction, 'prospects', dealerId, 'uncontacted_count')
+  const uncontacted = await countByOwner('prospects', 'uncontacted_count')
     .where('status', '=', 'new')
     .where('duplicate_of_id', 'is', null)
     .where('erased_at', 'is', null)
     .execute();
 
   const counts = [...appointments, ...overdue, ...uncontacted];
-  const team = await listTeamMembers(transaction, dealerId);
   return team
     .filter(({ id }) => id !== manager.id)
     .map((member) =>

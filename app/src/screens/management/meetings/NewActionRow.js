@@ -18,7 +18,7 @@ export const NewActionRow = ({ action, team, onChange, onRemove }) => {
       <TaskRow
         title={action.text}
         subtitle={joinDetails(getUserName(owner?.name), t('meetings.unsavedAction'))}
-        leading={<IconTile icon={Plus} tone="info" size={28} isRound />}
+        leading={<IconTile icon={Plus} tone="info" size={32} isRound />}
         hasChevron
         onPress={() => setIsEditing(true)}
       />

@@ -1,13 +1,16 @@
+import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { HorizontalBar } from '../../../components/charts/HorizontalBar';
+import { AppIcon } from '../../../components/common/AppIcon';
 import { AppText } from '../../../components/common/AppText';
 import { IconLabel } from '../../../components/common/IconLabel';
+import { Row } from '../../../components/layout/Row';
 import { getRowName } from '../../reports/getRowName';
 import { MetricRow, MetricTable } from './MetricTable';
 
-const ResultCell = ({ metric, figures, variant }) => {
+const ResultCell = ({ metric, figures, isTotal = false }) => {
   const { t } = useTranslation();
   const value = figures[metric];
   const target = figures.targets[metric];
@@ -21,16 +24,20 @@ const ResultCell = ({ metric, figures, variant }) => {
 
   return (
     <View accessible role="group" aria-label={label}>
-      <AppText
-        variant={variant}
-        colour={isMet ? 'success' : 'text'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {value}
-        {hasTarget && <AppText variant="caption" colour="secondary">{` / ${target}`}</AppText>}
-      </AppText>
-      <HorizontalBar value={Math.min(value, target ?? 0)} maxValue={target} isHighlighted={isMet} />
+      <Row gap="xs">
+        <AppText
+          variant={isTotal ? 'figure' : 'row'}
+          colour={isMet ? 'success' : 'text'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.figure}
+        >
+          {value}
+          {hasTarget && <AppText variant="caption" colour="secondary">{` / ${target}`}</AppText>}
+        </AppText>
+        {isMet && !isTotal && <AppIcon icon={Check} size="small" colour="success" />}
+      </Row>
+      <HorizontalBar value={Math.min(value, target ?? 0)} maxValue={target} />
     </View>
   );
 };
@@ -46,18 +53,20 @@ export const ResultsTable = ({ results }) => {
       <MetricTable>
         <MetricRow
           name={t('meetings.wholeTeam')}
-          renderCell={(metric) => (
-            <ResultCell metric={metric} figures={results.totals} variant="figure" />
-          )}
+          renderCell={(metric) => <ResultCell metric={metric} figures={results.totals} isTotal />}
         />
         {results.rows.map((row) => (
           <MetricRow
             key={row.id}
             name={getRowName(row)}
-            renderCell={(metric) => <ResultCell metric={metric} figures={row} variant="row" />}
+            renderCell={(metric) => <ResultCell metric={metric} figures={row} />}
           />
         ))}
       </MetricTable>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  figure: { flexShrink: 1 },
+});

@@ -28,9 +28,7 @@ export const TeamMemberRow = ({ member }) => {
       )}
       leading={<Avatar name={member.name} tone="violet" />}
       hasChevron
-      onPress={() =>
-        navigation.navigate('TeamMemberDay', { ownerId: member.id, ownerName: member.name })
-      }
+      onPress={() => navigation.navigate('TeamMemberDay', { member })}
     >
       {overdueCount > 0 && (
         <IconLabel

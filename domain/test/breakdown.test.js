@@ -10,7 +10,7 @@ import {
   listPriceRows,
 } from '../src/quotes/breakdown.js';
 import { calculateQuoteTotal } from '../src/quotes/pricing.js';
-import { quoteAdjustmentsSchema } from '../src/quotes/quoteSchemas.js';
+import { parsePartialAdjustments, quoteAdjustmentsSchema } from '../src/quotes/quoteSchemas.js';
 
 const buildQuote = (total, typedValues) => ({
   total,
@@ -54,6 +54,17 @@ describe('calculateBalance', () => {
     const quote = buildQuote('1000.00', { dealer_discount: '99,5', delivery_charge: ' ' });
 
     assert.equal(calculateBalance(quote), '900.50');
+  });
+});
+
+describe('parsePartialAdjustments', () => {
+  it('reads an invalid amount as zero and keeps the valid ones', () => {
+    const adjustments = parsePartialAdjustments({ dealer_discount: '5oo', delivery_charge: '850' });
+
+    assert.deepEqual(
+      [adjustments.dealer_discount, adjustments.delivery_charge],
+      ['0.00', '850.00'],
+    );
   });
 });
 

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import * as fc from 'fast-check';
-import { listConflictingOptions, resolveConfiguration } from '../src/catalogue/configuration.js';
+import {
+  listConflictingOptions,
+  listUnavailableLines,
+  resolveConfiguration,
+} from '../src/catalogue/configuration.js';
 import { listModelSummaries } from '../src/catalogue/listModelSummaries.js';
 
 fc.configureGlobal({ seed: 1, numRuns: 500 });
@@ -118,6 +122,22 @@ describe('listConflictingOptions', () => {
   it('ignores the trim that the candidate would replace', () => {
     assert.deepEqual(listConflictingOptions({ ...SPORT, excludes: ['base'] }, [BASE]), []);
   });
+});
+
+describe('listUnavailableLines', () => {
+  for (const [description, optionIds, expectedIds] of [
+    ['lists a withdrawn option', ['blue', 'withdrawn'], ['withdrawn']],
+    ['lists the later of two options that now conflict', ['tow-bar', 'exhaust'], ['exhaust']],
+  ]) {
+    it(description, () => {
+      const pricing = {
+        option_ids: optionIds,
+        lines: ['terra', ...optionIds].map((id) => ({ id })),
+      };
+
+      assert.deepEqual(listIds(listUnavailableLines(OPTIONS, pricing)), expectedIds);
+    });
+  }
 });
 
 describe('listModelSummaries', () => {

@@ -87,6 +87,17 @@ describe('QuoteReviewScreen', () => {
     expect(fakeApi.listRequests('POST /quotes')).toHaveLength(1);
   });
 
+  it('removes the draft once the quote is saved', async () => {
+    await openReview();
+    await pressButton('Save quote');
+    await screen.findByRole('button', { name: 'Share PDF' });
+
+    await pressButton('Back');
+
+    await screen.findByRole('button', { name: 'Configure' });
+    expect(screen.queryByText(/^Draft/)).toBeNull();
+  });
+
   it('repeats the same id after a lost answer', async () => {
     const { fakeApi } = await openReview();
     fakeApi.setHandler('POST /quotes', () => DROP_CONNECTION);
@@ -127,6 +138,18 @@ describe('QuoteScreen', () => {
     await pressButton('Revise');
 
     expect(await screen.findByText('No longer offered, so left out: Roof box.')).toBeOnTheScreen();
+  });
+
+  it('says that a campaign has ended when its quote is revised', async () => {
+    await openQuote({
+      valid_until: '2020-01-31',
+      campaign_id: 'winter',
+      campaign_name: 'Winter event',
+    });
+
+    await pressButton('Revise');
+
+    expect(await screen.findByText(/Winter event no longer applies/)).toBeOnTheScreen();
   });
 
   it('reports a PDF that cannot be downloaded', async () => {

@@ -4,7 +4,7 @@ import { quoteAdjustmentsSchema } from '@showlane/domain/quotes/quoteSchemas';
 import { buildRecordLink } from '../../src/navigation/deepLinks';
 import { createFakeServices } from '../support/createFakeServices';
 import { buildProspect } from '../support/records';
-import { pressButton, renderSignedInApp } from '../support/renderApp';
+import { pressButton, renderApp, storeSession } from '../support/renderApp';
 import { startFakeApi } from '../support/startFakeApi';
 
 const buildModel = (name, basePrice, bodyStyle) => ({
@@ -68,7 +68,8 @@ export async function openProspect({ quotes = [], ...values } = {}) {
 
   const services = createFakeServices();
   services.links.getInitialUrl.mockResolvedValue(buildRecordLink('prospects', prospect.id));
-  await renderSignedInApp(fakeApi, { services });
+  await storeSession(fakeApi, services);
+  renderApp(fakeApi, services);
   return { fakeApi, services };
 }
 

@@ -1,12 +1,17 @@
 import { useWindowDimensions } from 'react-native';
 import { AppText } from '../common/AppText';
 
-// The window width that a figure-sized character needs when a button shares its row.
-const WINDOW_WIDTH_PER_CHARACTER = 36;
+// Largest first, with the window width that each character needs when a button shares its row.
+const TEXT_SIZES = [
+  { variant: 'figure', widthPerCharacter: 36 },
+  { variant: 'section', widthPerCharacter: 27 },
+  { variant: 'row', widthPerCharacter: 0 },
+];
 
 /** An amount beside a button in a pinned bar. It is smaller when it is long for the window. */
 export const BarAmount = ({ children }) => {
   const { width, fontScale } = useWindowDimensions();
-  const fitsAsFigure = children.length * WINDOW_WIDTH_PER_CHARACTER * fontScale <= width;
-  return <AppText variant={fitsAsFigure ? 'figure' : 'section'}>{children}</AppText>;
+  const availableWidth = width / (children.length * fontScale);
+  const { variant } = TEXT_SIZES.find((size) => size.widthPerCharacter <= availableWidth);
+  return <AppText variant={variant}>{children}</AppText>;
 };

@@ -17,6 +17,18 @@ const MetricCells = ({ renderCell, ...rowProps }) => (
   </Row>
 );
 
+const MetricHeading = ({ metric }) => {
+  const { t } = useTranslation();
+  const name = t(`metrics.${metric}`);
+  // With at most one line per word, large text shrinks and never breaks inside a word.
+  const wordCount = name.split(' ').length;
+  return (
+    <AppText variant="caption" colour="secondary" numberOfLines={wordCount} adjustsFontSizeToFit>
+      {name}
+    </AppText>
+  );
+};
+
 /** A name above one cell for each target metric, so that four columns fit a small phone. */
 export const MetricRow = ({ name, renderCell, children }) => (
   <Column gap="xs" style={styles.row}>
@@ -27,21 +39,16 @@ export const MetricRow = ({ name, renderCell, children }) => (
 );
 
 /** A card of MetricRow children under the metrics' names. */
-export const MetricTable = ({ children }) => {
-  const { t } = useTranslation();
-  const renderHeading = (metric) => (
-    <AppText variant="caption" colour="secondary">
-      {t(`metrics.${metric}`)}
-    </AppText>
-  );
-
-  return (
-    <RowGroup>
-      <MetricCells aria-hidden renderCell={renderHeading} style={styles.row} />
-      {children}
-    </RowGroup>
-  );
-};
+export const MetricTable = ({ children }) => (
+  <RowGroup>
+    <MetricCells
+      aria-hidden
+      renderCell={(metric) => <MetricHeading metric={metric} />}
+      style={styles.row}
+    />
+    {children}
+  </RowGroup>
+);
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },

@@ -75,11 +75,11 @@ test('Mark lost', async ({ app, backend }) => {
 test('sales, registration, correction and reopening', async ({ app }) => {
   await app.signIn({ email: 'manager@showlane.test' });
   await app.openMenuItem('Sales Cars sold');
-  await expect(app.getText(/^Awaiting registration for/)).toBeVisible();
+  await expect(app.getText(/^Awaiting registration ·/)).toBeVisible();
   await app.saveScreenshot('sales-list');
 
   await app.page
-    .getByRole('button', { name: /Awaiting registration for/ })
+    .getByRole('button', { name: /Awaiting registration ·/ })
     .first()
     .click();
   await expect(app.getText('Linked records')).toBeVisible();

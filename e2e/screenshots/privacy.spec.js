@@ -68,6 +68,14 @@ test("the administrator's queue", async ({ app }) => {
   await expect(app.getText('Is this the same person?')).toBeVisible();
   await app.saveScreenshot('privacy-request-customer');
 
+  await app.pressButton('Add');
+  await app.pressButton('Add to the queue');
+  await expect(app.getText('Is this the same person?')).toBeHidden();
+  await app.pressButton('Erase now');
+  await expect(app.getControl('button', 'Erase for good')).toBeVisible();
+  await app.saveScreenshot('privacy-request-confirm');
+  await app.pressButton('Cancel');
+
   await app.pressButton('Back');
   await app.openTab('Done');
   await app.pressButton(/^Deleted customer/);

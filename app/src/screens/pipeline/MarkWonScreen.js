@@ -11,6 +11,7 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { useMarkWon } from '../../hooks/usePipeline';
 import { useProspect } from '../../hooks/useProspect';
 import { ClosingNotice } from './ClosingNotice';
+import { QuotedSaleSummary } from './QuotedSaleSummary';
 import { buildSaleValues, getDefaultSaleSource, listSaleSources } from './saleSources';
 import { SoldModelField } from './SoldModelField';
 import { SoldQuoteField } from './SoldQuoteField';
@@ -30,7 +31,7 @@ const MarkWonForm = ({ prospect }) => {
   const { control } = form;
   const soldCarId = useWatch({ control, name: 'used_car_id' });
   const quoteId = useWatch({ control, name: 'quote_id' });
-  const quotedCarId = prospect.quotes.find(({ id }) => id === quoteId)?.used_car_id;
+  const quote = prospect.quotes.find(({ id }) => id === quoteId);
 
   const handleSourceChange = (selectedSource) => {
     if (selectedSource === source) return;
@@ -59,6 +60,7 @@ const MarkWonForm = ({ prospect }) => {
         onChange={handleSourceChange}
       />
       {source === 'quote' && <SoldQuoteField control={control} quotes={prospect.quotes} />}
+      {quote && <QuotedSaleSummary quote={quote} />}
       {source === 'model' && <SoldModelField control={control} onSelect={suggestAmount} />}
       {source === 'used_car' && (
         <SoldUsedCarField
@@ -76,7 +78,7 @@ const MarkWonForm = ({ prospect }) => {
           returnKeyType="done"
         />
       )}
-      <ClosingNotice prospect={prospect} soldCarId={soldCarId ?? quotedCarId} />
+      <ClosingNotice prospect={prospect} soldCarId={soldCarId ?? quote?.used_car_id} />
     </FormScreen>
   );
 };

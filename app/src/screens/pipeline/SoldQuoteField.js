@@ -1,6 +1,5 @@
 import { getCurrentDate } from '@showlane/domain/common/dates';
 import { getQuoteState } from '@showlane/domain/quotes/getQuoteState';
-import { calculateSaleAmount } from '@showlane/domain/sales/calculateSaleAmount';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '../../components/forms/FieldFrame';
@@ -21,7 +20,7 @@ export const SoldQuoteField = ({ control, quotes }) => {
     });
 
   return (
-    <FieldFrame label={t('markWon.quote')} hint={t('markWon.quoteHint')} error={fieldState.error}>
+    <FieldFrame label={t('markWon.quote')} error={fieldState.error}>
       <Column gap="sm" role="radiogroup" aria-label={t('markWon.quote')}>
         {quotes.map((quote) => (
           <SelectableCard
@@ -33,7 +32,7 @@ export const SoldQuoteField = ({ control, quotes }) => {
               car={quote}
               title={quote.title}
               caption={joinDetails(quote.reference, describeState(quote))}
-              price={formatMoney(calculateSaleAmount(quote))}
+              price={formatMoney(quote.total)}
             />
           </SelectableCard>
         ))}

@@ -27,7 +27,6 @@ export const DeletionRequestListScreen = () => {
     <Screen title={t('privacy.queueTitle')} hero={stateControl} offlineBehaviour="blocked">
       <PagedList
         query={query}
-        columnCount={1}
         renderItem={(request) => (
           <RowGroup>
             <DeletionRequestRow request={request} />

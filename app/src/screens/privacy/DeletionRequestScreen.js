@@ -3,16 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { CardListSkeleton } from '../../components/feedback/CardListSkeleton';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { TwoColumns } from '../../components/layout/TwoColumns';
 import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useDeletionRequest, useProcessDeletionRequest } from '../../hooks/useDeletionRequests';
 import { getQueryRecord } from '../../utils/getQueryRecord';
 import { DeletionActionBar } from './DeletionActionBar';
-import { DeletionEffects } from './DeletionEffects';
-import { DeletionRequestDetails } from './DeletionRequestDetails';
 import { DeletionRequestHero } from './DeletionRequestHero';
-import { NetworkRecordsSection } from './NetworkRecordsSection';
-import { SuccessorSection } from './SuccessorSection';
+import { DeletionRequestSections } from './DeletionRequestSections';
 
 export const DeletionRequestScreen = ({ route, navigation }) => {
   const { requestId } = route.params;
@@ -23,7 +19,6 @@ export const DeletionRequestScreen = ({ route, navigation }) => {
   const [chosenSuccessorId, setChosenSuccessorId] = useState(null);
 
   const request = getQueryRecord(query);
-  const isPending = request?.state === 'pending';
   const successorId = chosenSuccessorId ?? request?.successors?.[0]?.id;
 
   const handleErasePress = () =>
@@ -39,26 +34,12 @@ export const DeletionRequestScreen = ({ route, navigation }) => {
       onSuccess: navigation.goBack,
     });
 
-  const footer = isPending && (
+  const footer = request?.state === 'pending' && (
     <DeletionActionBar
       label={t('privacy.eraseNow')}
       isBusy={mutation.isPending}
       onPress={handleErasePress}
     />
-  );
-
-  const renderReview = () => (
-    <>
-      {request.related_records?.length > 0 && <NetworkRecordsSection request={request} />}
-      {isPending && request.open_prospect_count > 0 && (
-        <SuccessorSection
-          request={request}
-          successorId={successorId}
-          onSelect={setChosenSuccessorId}
-        />
-      )}
-      <DeletionRequestDetails request={request} />
-    </>
   );
 
   return (
@@ -71,9 +52,10 @@ export const DeletionRequestScreen = ({ route, navigation }) => {
     >
       <QueryContent query={query} skeleton={<CardListSkeleton cardCount={3} />}>
         {() => (
-          <TwoColumns
-            start={renderReview()}
-            end={isPending && <DeletionEffects subjectKind={request.subject_kind} />}
+          <DeletionRequestSections
+            request={request}
+            successorId={successorId}
+            onSelectSuccessor={setChosenSuccessorId}
           />
         )}
       </QueryContent>

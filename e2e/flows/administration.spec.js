@@ -35,10 +35,7 @@ test('a salesperson invited to a new dealer sets a password and signs in', async
   await app.pressButton('Send invitation');
   await expect(app.getText(/hasn’t chosen a password yet/)).toBeVisible();
   await app.pressButton('Back');
-  await app.openMenuItem('Settings');
-  await app.pressButton('Sign out');
-  await app.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(app.getControl('button', 'Sign in')).toBeVisible();
+  await app.signOut();
   await choosePassword(app, await deliverPasswordLink(backend, email));
   await app.signIn({ email, password: NEW_PASSWORD });
 

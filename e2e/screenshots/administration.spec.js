@@ -37,6 +37,9 @@ test('Today and reference data', async ({ app, backend }) => {
   await app.pressButton(/^Terra/);
   await app.saveScreenshot('admin-catalogue-model');
   await app.pressButton('Close');
+  await app.pressButton('See all');
+  await app.saveScreenshot('admin-catalogue-fleet-customers');
+  await app.pressButton('Close');
 
   await app.pressButton('Run now');
   await expect(app.getText('Running')).toBeVisible();
@@ -45,7 +48,9 @@ test('Today and reference data', async ({ app, backend }) => {
   await app.pressButton(/Imported.*Run by Amara/);
   await expect(app.getText('Files')).toBeVisible();
   await app.saveScreenshot('admin-import-succeeded');
-  await app.openApp();
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await expect(app.getText('Last import')).toBeVisible();
   await expect(app.getText('Imported')).toBeVisible();
   await app.saveScreenshot('admin-today');
 });
@@ -83,6 +88,17 @@ test('choosing a successor', async ({ app }) => {
   await app.pressButton('Deactivate');
   await app.chooseOption(/Conor Walsh/);
   await app.saveScreenshot('admin-user-successor');
+});
+
+test('moving a salesperson to another dealer', async ({ app }) => {
+  await app.signIn(ADMINISTRATOR);
+  await openUser(app, 'Maya Doyle');
+  await app.pressButton('Edit');
+  await app.pressButton(/^Works at/);
+  await app.chooseOption(/Airside/);
+  await app.pressButton('Save changes');
+  await expect(app.getText('Choose who takes over.')).toBeVisible();
+  await app.saveScreenshot('admin-user-move');
 });
 
 test('the last administrator', async ({ app }) => {

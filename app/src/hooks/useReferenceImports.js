@@ -13,18 +13,10 @@ const IMPORTED_RESOURCES = ['catalogue', 'fleet-customers', 'organisations', 'to
 
 export const isImportQueued = (run) => run.state === 'queued';
 
-/** Polls while a run is queued, and refetches the imported data when a run finishes. */
-export function useReferenceImportList() {
-  const api = useApi();
+/** A run writes after its request has been answered, so its data is refetched when it finishes. */
+function useImportedDataRefresh(runs) {
   const queryClient = useQueryClient();
-  const query = useInfiniteQuery({
-    queryKey: ['reference-imports', 'list'],
-    queryFn: ({ pageParam }) => fetchReferenceImports(api, { cursor: pageParam }),
-    refetchInterval: ({ state }) =>
-      listPageItems(state.data)?.some(isImportQueued) ? POLL_INTERVAL_MS : false,
-    ...CURSOR_PAGING,
-  });
-  const lastFinishedId = listPageItems(query.data)?.find((run) => !isImportQueued(run))?.id;
+  const lastFinishedId = runs?.find((run) => !isImportQueued(run))?.id;
 
   useEffect(() => {
     if (!lastFinishedId) return;
@@ -32,18 +24,31 @@ export function useReferenceImportList() {
       predicate: ({ queryKey }) => IMPORTED_RESOURCES.includes(queryKey[0]),
     });
   }, [lastFinishedId, queryClient]);
+}
 
+const getPollInterval = (runs) => (runs?.some(isImportQueued) ? POLL_INTERVAL_MS : false);
+
+export function useReferenceImportList() {
+  const api = useApi();
+  const query = useInfiniteQuery({
+    queryKey: ['reference-imports', 'list'],
+    queryFn: ({ pageParam }) => fetchReferenceImports(api, { cursor: pageParam }),
+    refetchInterval: ({ state }) => getPollInterval(listPageItems(state.data)),
+    ...CURSOR_PAGING,
+  });
+  useImportedDataRefresh(listPageItems(query.data));
   return query;
 }
 
 export function useReferenceImport(id) {
   const api = useApi();
-  return useQuery({
+  const query = useQuery({
     queryKey: ['reference-imports', 'detail', id],
     queryFn: () => fetchReferenceImport(api, id),
-    refetchInterval: ({ state }) =>
-      state.data && isImportQueued(state.data) ? POLL_INTERVAL_MS : false,
+    refetchInterval: ({ state }) => getPollInterval(state.data && [state.data]),
   });
+  useImportedDataRefresh(query.data && [query.data]);
+  return query;
 }
 
 export function useRunReferenceImport() {

@@ -15,6 +15,20 @@ const HARBOUR = {
 };
 const ORGANISATIONS = [REGION, HARBOUR, NORTHGATE];
 
+const SALESPERSON = {
+  id: randomUUID(),
+  name: 'Niamh Kelly',
+  email: 'niamh@showlane.test',
+  role: 'sales',
+  active: true,
+  status: 'active',
+  org_id: NORTHGATE.id,
+  org_name: NORTHGATE.name,
+  org_level: 'dealer',
+  open_prospect_count: 0,
+  created_at: '2020-01-08T10:00:00Z',
+};
+
 const FAILED_RUN = {
   id: randomUUID(),
   source: 'nightly',
@@ -57,6 +71,26 @@ describe('AdminTodayScreen', () => {
     expect(await screen.findByText('options.csv · row 7 · kind')).toBeOnTheScreen();
     expect(screen.getByText('Use trim, colour or extra.')).toBeOnTheScreen();
   });
+
+  it('shows the outcome of a run started from the failed one', async () => {
+    const succeededRun = { ...FAILED_RUN, id: randomUUID(), state: 'succeeded' };
+    let lastRun = FAILED_RUN;
+    await renderAdministratorApp({
+      'GET /today': () => ({ last_import: lastRun }),
+      'POST /reference-imports': () => succeededRun,
+      'GET /reference-imports/:id': ({ params }) =>
+        params.id === lastRun.id ? lastRun : { ...succeededRun, state: 'queued' },
+    });
+    await pressButton(/nothing was changed/);
+    await pressButton('Run now');
+    await screen.findByText('Running');
+
+    lastRun = succeededRun;
+    await screen.findByText('Files');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /Imported/ })).toBeOnTheScreen();
+  });
 });
 
 describe('UserForm', () => {
@@ -83,6 +117,24 @@ describe('UserForm', () => {
     await pressButton(/^Works at/);
 
     expect(await screen.findByRole('radio', { name: /^Northgate/ })).toBeOnTheScreen();
+  });
+
+  it('sends only the edited fields of an existing user', async () => {
+    const handlePatch = jest.fn(() => SALESPERSON);
+    await renderAdministratorApp({
+      'GET /users': () => ({ items: [SALESPERSON], next_cursor: null }),
+      'GET /users/:id': () => SALESPERSON,
+      'PATCH /users/:id': handlePatch,
+    });
+    await pressControl('tab', 'Users');
+    await pressButton(/Niamh Kelly/);
+    await pressButton('Edit');
+
+    await fillField('Name', 'Niamh Ryan');
+    await pressButton('Save changes');
+
+    await screen.findByText('Changes saved');
+    expect(handlePatch.mock.calls[0][0].body).toEqual({ name: 'Niamh Ryan' });
   });
 
   it('keeps the typed values when the address is in use', async () => {

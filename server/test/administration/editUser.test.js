@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { sql } from 'kysely';
+import { createActivity } from '../support/activityFactories.js';
 import {
   createColleague,
   createDealer,
@@ -98,6 +99,15 @@ describe('deactivating an owner of prospects', () => {
     await patchUser(owner, { active: false, successor_id: successor.id });
 
     assert.equal(await getOwnerId(prospect), successor.id);
+  });
+
+  it('hands planned activities to the successor', async () => {
+    const { owner, successor, prospect } = await createOwnerWithProspect();
+    const activity = await createActivity(owner, prospect);
+
+    await patchUser(owner, { active: false, successor_id: successor.id });
+
+    assert.equal((await getRow(context, 'activities', activity.id)).user_id, successor.id);
   });
 
   it('leaves closed prospects with their owner', async () => {

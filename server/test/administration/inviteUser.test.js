@@ -96,7 +96,7 @@ describe('POST /users', () => {
 
     const { body } = await api.post('/users', await buildUserInput(contextWithoutSmtp));
 
-    assert.equal(body.code, 'email_not_configured');
+    assert.equal(body.code, 'account_email_unavailable');
   });
 });
 

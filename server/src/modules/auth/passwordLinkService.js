@@ -11,7 +11,7 @@ export const SEND_PASSWORD_LINK_TASK = 'send_password_link';
 export const LINK_LIFETIMES = { invitation: '7 days', reset: '1 hour' };
 
 export function assertEmailConfigured(emailSender) {
-  if (!emailSender) throw new RuleError('email_not_configured', 'SMTP_URL is not set');
+  if (!emailSender) throw new RuleError('account_email_unavailable', 'SMTP_URL is not set');
 }
 
 /** The job issues the link as it sends it, so no token is ever stored in a payload. */

@@ -20,7 +20,6 @@ const SUGGESTED_COLOURS = {
   red: '#C8102E',
   yellow: '#FFD400',
   green: '#0B7A4B',
-  blue: '#1C69D4',
   navy: '#0B2A5B',
   black: '#000000',
 };

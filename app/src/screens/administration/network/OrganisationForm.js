@@ -16,6 +16,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useCreateOrganisation, useUpdateOrganisation } from '../../../hooks/useOrganisations';
 import { useRecordId } from '../../../hooks/useRecordId';
 import { LEVEL_APPEARANCE } from '../appearance';
+import { pickEditedValues } from '../pickEditedValues';
 import { formatTimeZone } from './formatTimeZone';
 
 export const OrganisationForm = ({ title, level, organisation, parent, regions, timeZones }) => {
@@ -47,7 +48,7 @@ export const OrganisationForm = ({ title, level, organisation, parent, regions, 
     },
     onSubmit: (values) =>
       organisation
-        ? updateOrganisation.mutateAsync(values)
+        ? updateOrganisation.mutateAsync(pickEditedValues(form, values))
         : createOrganisation.mutateAsync({ ...values, id: newOrgId }),
     onSaved: handleSaved,
   });

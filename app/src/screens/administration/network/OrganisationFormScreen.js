@@ -1,6 +1,10 @@
+import compact from 'lodash/compact';
+import filter from 'lodash/filter';
+import find from 'lodash/find';
 import { useTranslation } from 'react-i18next';
 import { FormLoader } from '../../../components/forms/FormLoader';
-import { useOrganisations, useTimeZones } from '../../../hooks/useOrganisations';
+import { useOrganisation, useOrganisations, useTimeZones } from '../../../hooks/useOrganisations';
+import { getBlockingQuery } from '../getBlockingQuery';
 import { OrganisationForm } from './OrganisationForm';
 
 /** Edits `orgId`, or adds an organisation at `level`, under `parentId` if that is given. */
@@ -8,24 +12,22 @@ export const OrganisationFormScreen = ({ route }) => {
   const { t } = useTranslation();
   const { orgId, level, parentId } = route.params;
   const organisationsQuery = useOrganisations();
+  const organisationQuery = useOrganisation(orgId);
   const timeZonesQuery = useTimeZones();
   const title = t(orgId ? `network.edit.${level}` : `network.new.${level}`);
+  const queries = compact([orgId && organisationQuery, organisationsQuery, timeZonesQuery]);
 
   return (
-    <FormLoader query={organisationsQuery} title={title}>
-      {(organisations) => (
-        <FormLoader query={timeZonesQuery} title={title}>
-          {(timeZones) => (
-            <OrganisationForm
-              title={title}
-              level={level}
-              organisation={organisations.find(({ id }) => id === orgId)}
-              parent={organisations.find(({ id }) => id === parentId)}
-              regions={organisations.filter((organisation) => organisation.level === 'region')}
-              timeZones={timeZones}
-            />
-          )}
-        </FormLoader>
+    <FormLoader query={getBlockingQuery(queries)} title={title}>
+      {() => (
+        <OrganisationForm
+          title={title}
+          level={level}
+          organisation={organisationQuery.data}
+          parent={find(organisationsQuery.data, { id: parentId })}
+          regions={filter(organisationsQuery.data, { level: 'region' })}
+          timeZones={timeZonesQuery.data}
+        />
       )}
     </FormLoader>
   );

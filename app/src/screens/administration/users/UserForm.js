@@ -10,6 +10,7 @@ import { useToast } from '../../../contexts/ToastContext';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useRecordId } from '../../../hooks/useRecordId';
 import { useInviteUser, useUpdateUser } from '../../../hooks/useUsers';
+import { pickEditedValues } from '../pickEditedValues';
 import { SuccessorField } from './SuccessorField';
 import { UserAccessFields } from './UserAccessFields';
 
@@ -36,7 +37,9 @@ export const UserForm = ({ title, organisations, user, initialOrgId = null }) =>
       successor_id: null,
     },
     onSubmit: (values) =>
-      user ? updateUser.mutateAsync(values) : inviteUser.mutateAsync({ ...values, id: newUserId }),
+      user
+        ? updateUser.mutateAsync(pickEditedValues(form, values))
+        : inviteUser.mutateAsync({ ...values, id: newUserId }),
     onSaved: handleSaved,
   });
   const orgId = useWatch({ control: form.control, name: 'org_id' });

@@ -71,16 +71,16 @@ describe('GET /campaigns/:id/addresses.csv', () => {
     assert.deepEqual(await listExportedNames(director, draft), ['Own prospect']);
   });
 
-  it('lists every recipient once across database pages', async () => {
+  it('lists every recipient once across cursor reads', async () => {
     const manager = await createCampaignManager(context);
-    await insertRecipients(context, manager, 5001);
+    await insertRecipients(context, manager, 2001);
 
     const names = await listExportedNames(
       manager,
       await startCampaign(manager, { channel: 'post' }),
     );
 
-    assert.deepEqual([names.length, new Set(names).size], [5001, 5001]);
+    assert.deepEqual([names.length, new Set(names).size], [2001, 2001]);
   });
 
   it('returns 422 for a campaign on another channel', async () => {

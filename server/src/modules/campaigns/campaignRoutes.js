@@ -5,8 +5,9 @@ import {
   updateCampaignSchema,
 } from '@showlane/domain/campaigns/campaignSchemas';
 import { idParamsSchema } from '@showlane/domain/validation/fields';
+import { sendCsv } from '../../http/csv.js';
 import { sendCreateResult } from '../../http/sendCreateResult.js';
-import { sendAddressFile } from './addressFile.js';
+import { getAddressFile } from './addressFile.js';
 import { getCampaignOptions } from './campaignOptions.js';
 import { listCampaigns } from './campaignQueries.js';
 import {
@@ -88,5 +89,10 @@ export default async function registerCampaignRoutes(server, dependencies) {
     ),
   );
 
-  server.get('/campaigns/:id/addresses.csv', RECORD_ROUTE_OPTIONS, sendAddressFile);
+  server.get('/campaigns/:id/addresses.csv', RECORD_ROUTE_OPTIONS, async (request, reply) => {
+    const addressFile = await request.runUserTransaction((transaction) =>
+      getAddressFile(transaction, request.params.id),
+    );
+    return sendCsv(reply, addressFile);
+  });
 }

@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { createActivity, createDoneActivity } from '../support/activityFactories.js';
-import { createColleague, createProspect, createUser, getRow } from '../support/factories.js';
+import {
+  createColleague,
+  createProspect,
+  createUser,
+  getRow,
+  updateRow,
+} from '../support/factories.js';
 import { setUpTestContext } from '../support/setUpTestContext.js';
 
 const PAST_INSTANT = '2026-03-02T10:00:00.000Z';
@@ -86,6 +92,16 @@ describe('POST /activities', () => {
     const { body } = await postActivity({ done_at: FUTURE_INSTANT });
 
     assert.deepEqual(body.field_errors, { done_at: 'done_in_future' });
+  });
+
+  it('returns 422 under a prospect that was closed as a duplicate', async () => {
+    const { salesperson, prospect, postActivity } = await setUpProspect();
+    const original = await createProspect(salesperson);
+    await updateRow(context, 'prospects', prospect.id, { duplicate_of_id: original.id });
+
+    const { body } = await postActivity({});
+
+    assert.equal(body.code, 'prospect_duplicate');
   });
 
   it("returns 404 under a colleague's prospect", async () => {

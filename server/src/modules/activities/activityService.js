@@ -27,6 +27,9 @@ export async function refreshProspectContact(transaction, prospect) {
 }
 
 async function addActivity(transaction, user, prospect, input) {
+  if (prospect.duplicate_of_id) {
+    throw new RuleError('prospect_duplicate', `Prospect ${prospect.id} has duplicate_of_id`);
+  }
   assertNotDoneInFuture(input.done_at);
   const activity = await insertActivity(transaction, {
     ...input,

@@ -10,7 +10,7 @@ import { AppButton } from '../../../components/common/AppButton';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { ProspectPickerSheet } from '../../../components/prospects/ProspectPickerSheet';
 import { useCurrentUser, usePermission } from '../../../contexts/AuthContext';
-import { useConfirm } from '../../../contexts/ConfirmContext';
+import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { useReleaseUsedCar, useReserveUsedCar } from '../../../hooks/useUsedCars';
 import { useOutcomeToast } from './useOutcomeToast';
 
@@ -20,10 +20,10 @@ export const SalesActionBar = ({ car, prospect }) => {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const canSell = usePermission('writeProspects');
-  const askConfirmation = useConfirm();
   const toastOutcome = useOutcomeToast();
   const reservation = useReserveUsedCar(car.id);
   const release = useReleaseUsedCar(car.id);
+  const confirmRelease = useConfirmedMutation(release);
   const [pendingAction, setPendingAction] = useState(null);
 
   const openQuote = ({ id }) =>
@@ -35,15 +35,16 @@ export const SalesActionBar = ({ car, prospect }) => {
   const runForProspect = (title, onSelect) =>
     prospect ? onSelect(prospect) : setPendingAction({ title, onSelect });
 
-  const handleReleasePress = async () => {
-    const isConfirmed = await askConfirmation({
-      title: t('stock.reservation.releaseTitle'),
-      message: t('stock.reservation.releaseMessage'),
-      confirmLabel: t('stock.reservation.confirmRelease'),
-      isDestructive: true,
+  const handleReleasePress = () =>
+    confirmRelease({
+      question: {
+        title: t('stock.reservation.releaseTitle'),
+        message: t('stock.reservation.releaseMessage'),
+        confirmLabel: t('stock.reservation.confirmRelease'),
+        isDestructive: true,
+      },
+      successMessage: t('stock.reservation.released'),
     });
-    if (isConfirmed) release.mutate(undefined, toastOutcome(t('stock.reservation.released')));
-  };
 
   if (car.status === 'reserved') {
     if (!canReleaseReservation(user, car)) return null;

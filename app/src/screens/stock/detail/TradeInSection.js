@@ -11,7 +11,7 @@ import { EmptyCard } from '../../../components/feedback/EmptyCard';
 import { Section } from '../../../components/layout/Section';
 import { ProspectPickerSheet } from '../../../components/prospects/ProspectPickerSheet';
 import { useCurrentUser } from '../../../contexts/AuthContext';
-import { useConfirm } from '../../../contexts/ConfirmContext';
+import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useUpdateUsedCar } from '../../../hooks/useUsedCars';
 import { CustomerRow } from './CustomerRow';
@@ -21,30 +21,31 @@ export const TradeInSection = ({ car, onOfferPress }) => {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const user = useCurrentUser();
-  const askConfirmation = useConfirm();
   const toastOutcome = useOutcomeToast();
-  const { mutate: updateCar } = useUpdateUsedCar(car.id);
+  const update = useUpdateUsedCar(car.id);
+  const confirmUpdate = useConfirmedMutation(update);
   const [isChoosingProspect, setIsChoosingProspect] = useState(false);
   const isLinked = Boolean(car.trade_in_owner_id);
   const canChange = canChangeTradeIn(user, car) && car.status !== 'sold';
   if (!isLinked && !canChange) return null;
 
   const handleLink = (prospect) =>
-    updateCar(
+    update.mutate(
       { trade_in_prospect_id: prospect.id },
       toastOutcome(t('stock.tradeIn.linked', { name: prospect.name })),
     );
 
-  const handleUnlink = async () => {
-    const isConfirmed = await askConfirmation({
-      title: t('stock.tradeIn.unlinkTitle'),
-      message: t('stock.tradeIn.unlinkMessage'),
-      confirmLabel: t('stock.tradeIn.unlink'),
-      isDestructive: true,
+  const handleUnlink = () =>
+    confirmUpdate({
+      question: {
+        title: t('stock.tradeIn.unlinkTitle'),
+        message: t('stock.tradeIn.unlinkMessage'),
+        confirmLabel: t('stock.tradeIn.unlink'),
+        isDestructive: true,
+      },
+      variables: { trade_in_prospect_id: null },
+      successMessage: t('stock.tradeIn.unlinked'),
     });
-    if (!isConfirmed) return;
-    updateCar({ trade_in_prospect_id: null }, toastOutcome(t('stock.tradeIn.unlinked')));
-  };
 
   const sectionAction = isLinked
     ? { label: t('stock.tradeIn.unlink'), onPress: handleUnlink }

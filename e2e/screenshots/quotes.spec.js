@@ -120,6 +120,7 @@ test('an expired quote, revised after the price list changed', async ({ app, bac
   await app.pressButton('More actions');
   await app.pressButton('Open the quote it replaced');
   await expect(app.getControl('button', 'Open Q-1002')).toBeVisible();
+  await expect(app.getText(/saved$/)).toBeHidden();
   await app.saveScreenshot('quotes-24-superseded');
 
   await updateRow(backend, 'models', model.id, { active: false });

@@ -1,15 +1,22 @@
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { ListRow } from '../../components/common/ListRow';
 import { VehicleBackdrop } from '../../components/vehicles/VehicleBackdrop';
 import { VehicleImage } from '../../components/vehicles/VehicleImage';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLayout } from '../../hooks/useLayout';
+
+const THUMBNAIL_PANE_FRACTION = 0.23;
+const MAX_THUMBNAIL_WIDTH = 96;
 
 /** A ListRow with a car's picture, title and total, and a line of `detail`. */
 export const PricingRow = ({ pricing, detail, detailColour = 'secondary', ...rowProps }) => {
   const { formatMoney } = useFormatters();
+  const thumbnailWidth = Math.min(
+    useLayout().paneWidth * THUMBNAIL_PANE_FRACTION,
+    MAX_THUMBNAIL_WIDTH,
+  );
   const thumbnail = (
-    <VehicleBackdrop style={styles.thumbnail}>
+    <VehicleBackdrop style={{ width: thumbnailWidth }}>
       <VehicleImage bodyStyle={pricing.body_style} colourHex={pricing.colour_hex} />
     </VehicleBackdrop>
   );
@@ -23,7 +30,3 @@ export const PricingRow = ({ pricing, detail, detailColour = 'secondary', ...row
     </ListRow>
   );
 };
-
-const styles = StyleSheet.create({
-  thumbnail: { width: '32%', maxWidth: 112 },
-});

@@ -12,6 +12,7 @@ import { useSalesDay } from '../../hooks/useSalesDay';
 import { FleetTodaySection } from '../fleet/FleetTodaySection';
 import { TasksTodaySection } from '../management/TasksTodaySection';
 import { TeamTodaySection } from '../management/TeamTodaySection';
+import { TeamTodayTiles } from '../management/TeamTodayTiles';
 import { NewsTodaySection } from '../news/NewsTodaySection';
 import { OutboxNotice } from '../outbox/OutboxNotice';
 import { StockTodaySection } from '../stock/StockTodaySection';
@@ -27,6 +28,7 @@ export const TodayScreen = () => {
   const greeting = useGreeting();
   const followUp = useFollowUp();
   const { query, day } = useSalesDay();
+  const team = query.data?.team ?? [];
 
   const actions = (
     <>
@@ -48,7 +50,7 @@ export const TodayScreen = () => {
     <ScrollScreen
       {...greeting}
       actions={actions}
-      hero={<TodayTiles day={day} />}
+      hero={team.length > 0 ? <TeamTodayTiles team={team} /> : <TodayTiles day={day} />}
       onRefresh={query.refetch}
     >
       <OutboxNotice />

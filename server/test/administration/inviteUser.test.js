@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
+import sendPasswordLinkJob from '../../src/modules/auth/sendPasswordLinkJob.js';
 import {
   buildEmailAddress,
   buildUserInput,
@@ -144,18 +145,28 @@ describe('an invitation', () => {
 
     assert.match(message.html, /&lt;b&gt;Niamh/);
   });
+});
 
-  it('waits for a retry after a temporary SMTP failure, with no address in the error', async () => {
-    const user = await inviteUser(context, administrator);
-    context.smtpServer.rejections.set(user.email, 451);
+describe('sendPasswordLinkJob', () => {
+  function sendRefusedInvitation(user, smtpCode) {
+    context.smtpServer.rejections.set(user.email, smtpCode);
+    return sendPasswordLinkJob.runTask(
+      { ...context, logger: context.server.log },
+      { user_id: user.id, purpose: 'invitation' },
+    );
+  }
 
-    await context.runQueuedJobs();
+  it('rejects on a temporary SMTP failure, with no address in the error', async () => {
+    const user = await createUser(context);
 
-    const job = await context.database
-      .selectFrom('graphile_worker.jobs')
-      .select('last_error')
-      .where('key', '=', `send_password_link:${user.id}`)
-      .executeTakeFirstOrThrow();
-    assert.equal(job.last_error, `E-mail to user ${user.id} failed with code 451`);
+    const task = sendRefusedInvitation(user, 451);
+
+    await assert.rejects(task, { message: `E-mail to user ${user.id} failed with code 451` });
+  });
+
+  it('completes without a retry when the recipient is refused permanently', async () => {
+    const user = await createUser(context);
+
+    await assert.doesNotReject(sendRefusedInvitation(user, 550));
   });
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DROP_CONNECTION, FakeApiError } from '../support/fakeApiErrors';
 import { buildToday } from '../support/records';
 import { fillField, pressButton, pressControl, renderSignedInApp } from '../support/renderApp';
@@ -44,10 +44,7 @@ async function submitNewBooking(fakeApi) {
   await pressButton('Save booking');
 }
 
-async function waitForRequestBody(fakeApi, route) {
-  await waitFor(() => expect(fakeApi.listRequests(route)).toHaveLength(1));
-  return fakeApi.listRequests(route)[0].body;
-}
+const getRequestBody = (fakeApi, route) => fakeApi.listRequests(route)[0].body;
 
 describe('the booking form', () => {
   it('names the clashing time of a 409', async () => {
@@ -91,8 +88,9 @@ describe('the booking form', () => {
     await pressButton('Reschedule');
     await pressControl('radio', '2 hours');
     await pressButton('Save booking');
+    await screen.findByText('Booking updated');
 
-    expect(Object.keys(await waitForRequestBody(fakeApi, 'PATCH /bookings/:id'))).toEqual(['end']);
+    expect(Object.keys(getRequestBody(fakeApi, 'PATCH /bookings/:id'))).toEqual(['end']);
   });
 });
 
@@ -113,8 +111,9 @@ describe('check-out', () => {
     await pressButton('Check out');
     fireEvent(await screen.findByLabelText('Fuel or charge'), 'valueChange', 0);
     await pressButton('Confirm check-out');
+    await screen.findByText(/^Checked out/);
 
-    expect(await waitForRequestBody(fakeApi, 'POST /bookings/:id/check-out')).toEqual({
+    expect(getRequestBody(fakeApi, 'POST /bookings/:id/check-out')).toEqual({
       licence_checked: true,
       out_km: 5000,
       fuel_out: 0,
@@ -148,8 +147,9 @@ describe('the booking detail', () => {
 
     await pressButton('Extend');
     await pressButton('Extend booking');
+    await screen.findByText(/^Now due back/);
 
-    const { end } = await waitForRequestBody(fakeApi, 'PATCH /bookings/:id');
+    const { end } = getRequestBody(fakeApi, 'PATCH /bookings/:id');
     expect(Date.parse(end)).toBeGreaterThan(Date.now());
   });
 });
@@ -172,8 +172,9 @@ describe('Today', () => {
 
     await pressButton('No-show');
     await pressButton('Mark as no-show');
+    await screen.findByText('Marked as a no-show');
 
-    expect(await waitForRequestBody(fakeApi, 'POST /bookings/:id/cancel')).toEqual({
+    expect(getRequestBody(fakeApi, 'POST /bookings/:id/cancel')).toEqual({
       no_show: true,
     });
   });

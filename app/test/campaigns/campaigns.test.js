@@ -34,6 +34,7 @@ async function openCampaignList({ channelErrors = {}, campaignValues } = {}) {
   fakeApi.setHandler('GET /campaigns', () => ({ items: [campaign], next_cursor: null }));
   fakeApi.setHandler('GET /campaigns/:id', () => campaign);
   fakeApi.setHandler('POST /campaigns', () => campaign);
+  fakeApi.setHandler('PATCH /campaigns/:id', () => campaign);
   fakeApi.setHandler('GET /campaigns/options', () => ({
     ...OPTIONS,
     channel_errors: channelErrors,
@@ -90,6 +91,32 @@ describe('the campaign builder', () => {
     expect(await screen.findByText('Draft saved')).toBeOnTheScreen();
   });
 
+  it('keeps the filters of a draft that is renamed', async () => {
+    const { fakeApi } = await openCampaignList({
+      campaignValues: { segment: { statuses: ['won'] } },
+    });
+    await pressButton(/Open weekend/);
+    await pressButton('Edit');
+
+    await fillField('Campaign name', 'Owners’ weekend');
+    await pressButton('Save draft');
+
+    await screen.findByText('Draft saved');
+    expect(fakeApi.listRequests('PATCH /campaigns/:id')[0].body).toMatchObject({
+      name: 'Owners’ weekend',
+      segment: { statuses: ['won'] },
+    });
+  });
+
+  it('asks before discarding an unsaved message', async () => {
+    await openCampaignList();
+    await writeSms('Open all weekend');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('keeps the text when saving fails', async () => {
     const { fakeApi } = await openCampaignList();
     fakeApi.setHandler('POST /campaigns', () => {
@@ -124,6 +151,18 @@ describe('a campaign', () => {
     await pressButton('Retry 2 failed');
 
     expect(await screen.findByText(/could get it twice/)).toBeOnTheScreen();
+  });
+
+  it('is deleted as a draft after confirmation', async () => {
+    const { fakeApi } = await openCampaignList();
+    fakeApi.setHandler('DELETE /campaigns/campaign-1', () => ({}));
+    await pressButton(/Open weekend/);
+
+    await pressButton('Delete draft');
+    await screen.findByText('Delete this draft?');
+    await pressButton('Delete draft');
+
+    expect(await screen.findByText('Draft deleted')).toBeOnTheScreen();
   });
 
   it('says that it needs a connection', async () => {

@@ -12,6 +12,7 @@ import { AudienceFields } from './AudienceFields';
 import { MessageFields } from './MessageFields';
 import { RecipientCountCard } from './RecipientCountCard';
 import { useCampaignForm } from './useCampaignForm';
+import { useFormatCount } from './useFormatCount';
 
 const STEPS = ['audience', 'message'];
 
@@ -19,6 +20,7 @@ export const CampaignForm = ({ title, draft, options }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
+  const formatCount = useFormatCount();
   const { isShort } = useLayout();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
@@ -39,6 +41,9 @@ export const CampaignForm = ({ title, draft, options }) => {
   const hasMessage = channel !== 'post';
   const isAudienceStep = step === 'audience';
   const hasNextStep = isAudienceStep && hasMessage;
+  const isCountPinned = isAudienceStep && !isShort;
+  const countLabel =
+    countsQuery.data && formatCount('campaigns.recipientCount', countsQuery.data.recipient_count);
 
   const overview = (
     <>
@@ -58,6 +63,7 @@ export const CampaignForm = ({ title, draft, options }) => {
       // Each step starts scrolled to its top.
       key={step}
       title={title}
+      subtitle={!isCountPinned && countLabel}
       form={{ ...form, submitForm: hasNextStep ? () => changeStep('message') : saveForReview }}
       submitLabel={t(hasNextStep ? 'campaigns.next' : 'campaigns.review')}
       secondaryAction={

@@ -61,12 +61,12 @@ export const ProspectDeletionScreen = ({ route, navigation }) => {
         }) => (
           <>
             <DeletionNotice requestedAt={requestedAt} erasedAt={erasedAt} />
-            <DeletionEffects subjectKind="prospect" />
             <RelatedRecordChoices
               records={records}
               selectedIds={relatedIds}
               onChange={setRelatedIds}
             />
+            <DeletionEffects subjectKind="prospect" />
             <AppText variant="caption" colour="secondary">
               {t('privacy.hiddenRecordsHint')}
             </AppText>

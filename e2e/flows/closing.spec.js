@@ -7,6 +7,7 @@ import {
   insertActivity,
 } from '../../server/test/support/pipelineFactories.js';
 import { createQuote } from '../../server/test/support/quoteFactories.js';
+import { createUsedCar, fetchUsedCar } from '../../server/test/support/stockFactories.js';
 import { VIEWPORTS } from '../support/browserOptions.js';
 import { expect, test } from '../support/fixtures.js';
 
@@ -56,6 +57,27 @@ test('a quote is won, its handover booked and its registration set', async ({ ap
   await app.pressButton('Back');
 
   await expect(app.getText('Nothing awaiting registration')).toBeVisible();
+});
+
+test('a manager records a used-car sale and corrects its amount', async ({ app, backend }) => {
+  const { manager } = await createSalesTeam(backend);
+  const car = await createUsedCar(manager);
+  await app.signIn(manager);
+  await app.openProspect('Priya Raman');
+
+  await app.pressButton('Mark won');
+  await app.openTab('Used car');
+  await app.pressButton(/^Which car did they buy/);
+  await app.chooseOption(/^2019 Volkswagen Golf/);
+  await app.pressButton('Record sale');
+  await app.pressButton('Not now');
+  await app.pressButton('More actions');
+  await app.pressButton(/^Correct sale/);
+  await app.fillField('Sale amount', '14,500');
+  await app.pressButton('Save changes');
+
+  await expect(app.getText('€14,500.00')).toBeVisible();
+  expect((await fetchUsedCar(manager, car)).status).toBe('sold');
 });
 
 test('a returning buyer gets a new enquiry and keeps their sale', async ({ app, backend }) => {

@@ -42,3 +42,11 @@ test('reduces the title to a file name that is safe in a header', async () => {
 
   assert.equal(response.headers['content-disposition'], 'attachment; filename="ete-sale-2027.csv"');
 });
+
+test('writes every row of a file that spans several chunks', async () => {
+  const names = Array.from({ length: 20_000 }, (_, index) => `Customer ${index}`);
+
+  const response = await downloadCsv({ rows: names.map((name) => [name]) });
+
+  assert.deepEqual(response.body.trim().split('\r\n'), ['Name', ...names]);
+});

@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { getLaunchOptions, VIEWPORTS } from './support/browserOptions.js';
 
 const EXPORT_PORT = 8093;
+const SCREENSHOT_VIEWPORTS = { ...VIEWPORTS, largeText: VIEWPORTS.phone };
 
 // PREVIEW_URL points the tests at a running preview instead of a fresh export.
 const PREVIEW_URL = process.env.PREVIEW_URL;
@@ -35,7 +36,7 @@ export default defineConfig({
       name: `screenshots-${sizeName}`,
       testDir: 'screenshots',
       timeout: 300_000,
-      use: { viewport: VIEWPORTS[sizeName], isSeeded: true },
+      use: { viewport: SCREENSHOT_VIEWPORTS[sizeName], isSeeded: true },
     })),
   ],
 });

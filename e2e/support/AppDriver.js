@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { expect } from '@playwright/test';
 import { DEV_PASSWORD } from '../../dev/accounts.js';
+import { enlargeText } from './enlargeText.js';
 
 const SCREENSHOT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 const CORS_HEADERS = { 'access-control-allow-origin': '*' };
@@ -146,6 +147,7 @@ export class AppDriver {
   async saveScreenshot(name, { isLoading = false } = {}) {
     if (!isLoading) await expect(this.getControl('progressbar', 'Loading')).toBeHidden();
     const sizeName = this.testInfo.project.name.replace('screenshots-', '');
+    if (sizeName === 'largeText') await enlargeText(this.page);
     await this.page.mouse.move(0, 0);
     await this.page.screenshot({
       path: path.join(SCREENSHOT_DIRECTORY, sizeName, `${name}.png`),

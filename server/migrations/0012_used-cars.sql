@@ -61,11 +61,11 @@ CREATE INDEX ON used_cars (reserved_prospect_id) WHERE reserved_prospect_id IS N
 CALL create_dealer_record_policies('used_cars');
 GRANT INSERT, UPDATE ON used_cars TO showlane_user, showlane_dealer;
 
--- Every column but appraisal, which only get_used_car_appraisal returns.
+-- Every column but two, which only get_used_car_appraisal and get_trade_in_offer return.
 REVOKE SELECT ON used_cars FROM showlane_staff;
 GRANT SELECT (
   id, dealer_id, created_by, vin, make, model, year, mileage_km, body_style, colour_hex, search_text,
-  asking, status, is_awaiting_appraisal, trade_in_prospect_id, trade_in_owner_id, trade_in_offer,
+  asking, status, is_awaiting_appraisal, trade_in_prospect_id, trade_in_owner_id,
   reserved_prospect_id, reserved_owner_id, buyer_prospect_id, arrived_at, created_at
 ) ON used_cars TO showlane_staff;
 

@@ -12,6 +12,20 @@ LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
     AND get_current_org_id() IN (SELECT id FROM list_organisation_ancestors(dealer_id))
 $$;
 
+-- As above, except that a salesperson receives the offer made to their own prospect.
+CREATE FUNCTION get_trade_in_offer(used_car_id uuid) RETURNS numeric
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  SELECT trade_in_offer
+  FROM used_cars
+  WHERE id = used_car_id
+    AND trade_in_offer IS NOT NULL
+    AND (
+      get_current_user_role() IN ('used_sales', 'manager', 'director')
+      OR trade_in_owner_id = get_current_user_id()
+    )
+    AND get_current_org_id() IN (SELECT id FROM list_organisation_ancestors(dealer_id))
+$$;
+
 -- The trade-ins at the caller's dealer that await an appraisal, except those of lost or erased
 -- prospects. Used-car staff cannot read a colleague's prospect to find that out.
 CREATE FUNCTION list_pending_appraisals() RETURNS TABLE (used_car_id uuid)
@@ -28,8 +42,10 @@ $$;
 
 CREATE INDEX ON used_cars (dealer_id) WHERE is_awaiting_appraisal;
 
-REVOKE EXECUTE ON FUNCTION get_used_car_appraisal, list_pending_appraisals FROM PUBLIC;
-GRANT EXECUTE ON FUNCTION get_used_car_appraisal, list_pending_appraisals TO showlane_staff;
+REVOKE EXECUTE ON FUNCTION get_used_car_appraisal, get_trade_in_offer, list_pending_appraisals
+  FROM PUBLIC;
+GRANT EXECUTE ON FUNCTION get_used_car_appraisal, get_trade_in_offer, list_pending_appraisals
+  TO showlane_staff;
 
 -- A policy cannot compare a row's old and new values, so a trigger limits a salesperson's writes.
 CREATE FUNCTION check_salesperson_used_car_write() RETURNS trigger

@@ -57,6 +57,9 @@ const runQuery = async (user, query) =>
 const readAppraisal = async (user, car) =>
   (await runQuery(user, sql`SELECT get_used_car_appraisal(${car.id}) AS appraisal`))[0].appraisal;
 
+const readOffer = async (user, car) =>
+  (await runQuery(user, sql`SELECT get_trade_in_offer(${car.id}) AS offer`))[0].offer;
+
 const updateCar = (user, car, values) =>
   user.runTransaction((transaction) => updateUsedCars(transaction, { id: car.id }, values));
 
@@ -115,10 +118,24 @@ describe("a colleague's deal", () => {
 });
 
 describe('the database', () => {
-  it('denies a salesperson the appraisal column', async () => {
-    const query = runQuery(await createUser(context), sql`SELECT appraisal FROM used_cars`);
+  for (const column of ['appraisal', 'trade_in_offer']) {
+    it(`denies a salesperson the ${column} column`, async () => {
+      const query = sql`SELECT ${sql.ref(column)} FROM used_cars`;
 
-    await assert.rejects(query, /permission denied/);
+      await assert.rejects(runQuery(await createUser(context), query), /permission denied/);
+    });
+  }
+
+  it("returns no offer to a salesperson for a colleague's trade-in", async () => {
+    const { colleague, car } = await createStockedTradeIn();
+
+    assert.equal(await readOffer(colleague, car), null);
+  });
+
+  it("returns no offer to another dealer's manager", async () => {
+    const { car } = await createStockedTradeIn();
+
+    assert.equal(await readOffer(await createUser(context, { role: 'manager' }), car), null);
   });
 
   it('returns no appraisal to a salesperson', async () => {

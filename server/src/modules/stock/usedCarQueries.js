@@ -22,16 +22,9 @@ export const USED_CAR_COLUMNS = [
   'used_cars.arrived_at',
 ];
 
-const APPRAISER_COLUMNS = [
-  sql`get_used_car_appraisal(used_cars.id)`.as('appraisal'),
-  'used_cars.trade_in_offer',
-];
-
-// An offer belongs to one customer's deal, and is close to the appraisal.
-const SALESPERSON_COLUMNS = [
-  sql`CASE WHEN used_cars.trade_in_owner_id = get_current_user_id()
-    THEN used_cars.trade_in_offer END`.as('trade_in_offer'),
-];
+// The database grants these two columns only through functions that check the caller.
+const APPRAISAL_COLUMN = sql`get_used_car_appraisal(used_cars.id)`.as('appraisal');
+export const TRADE_IN_OFFER_COLUMN = sql`get_trade_in_offer(used_cars.id)`.as('trade_in_offer');
 
 /** Selects `column` of the row that `foreignKey` names: null if row-level security hides it. */
 const selectLinkedValue = (table, column, foreignKey) =>
@@ -51,8 +44,8 @@ const LINKED_COLUMNS = [
 export const selectUsedCars = (transaction, user) =>
   transaction
     .selectFrom('used_cars')
-    .select([...USED_CAR_COLUMNS, ...LINKED_COLUMNS])
-    .select(hasPermission(user, 'readAppraisals') ? APPRAISER_COLUMNS : SALESPERSON_COLUMNS);
+    .select([...USED_CAR_COLUMNS, ...LINKED_COLUMNS, TRADE_IN_OFFER_COLUMN])
+    .$if(hasPermission(user, 'readAppraisals'), (query) => query.select(APPRAISAL_COLUMN));
 
 const selectVisibleSales = ({ selectFrom }) =>
   jsonArrayFrom(

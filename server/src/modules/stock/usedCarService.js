@@ -12,8 +12,8 @@ import { getUsedCar, insertUsedCar, lockUsedCar, updateUsedCars } from './usedCa
 
 const NOW = sql`now()`;
 
-// A car that comes back starts a new stay, without the previous stay's customers.
-const NEW_STAY_VALUES = {
+// A restocked car arrives again, with no link to its previous customers.
+const RESTOCK_VALUES = {
   arrived_at: NOW,
   buyer_prospect_id: null,
   trade_in_prospect_id: null,
@@ -23,7 +23,7 @@ const NEW_STAY_VALUES = {
 /** Returns the other columns that change when `car` moves to `status`. */
 function getStatusEffects(car, status = car.status) {
   if (status === car.status) return {};
-  if (car.status === 'sold') return NEW_STAY_VALUES;
+  if (car.status === 'sold') return RESTOCK_VALUES;
   // An appraised car is still with its owner, and arrives when it goes into stock.
   if (car.status === 'appraised') return { arrived_at: NOW };
   return { reserved_prospect_id: null };

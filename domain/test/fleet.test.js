@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { findNextFreePeriod, suggestBookingPeriod } from '../src/fleet/bookingPeriods.js';
-import { findOverlappingBooking } from '../src/fleet/bookingRules.js';
+import { canChangePeriod, findOverlappingBooking } from '../src/fleet/bookingRules.js';
 import { getStripOffset, getStripRange } from '../src/fleet/dayStrip.js';
 import { getBookingStatus, getOccupiedPeriod, getVehicleStatus } from '../src/fleet/fleetStatus.js';
 
@@ -95,6 +95,25 @@ describe('findOverlappingBooking', () => {
       undefined,
     );
   });
+});
+
+describe('canChangePeriod', () => {
+  const testDrive = buildBooking({ kind: 'test_drive', is_customer_visible: true });
+  const closed = { prospect_closed_at: buildInstant('09:00') };
+  const CASES = [
+    ["an open prospect's test drive", {}, true],
+    ["a colleague's test drive", { is_customer_visible: false }, false],
+    ["an erased prospect's test drive", { prospect_erased_at: buildInstant('09:00') }, false],
+    ["a closed prospect's test drive", closed, false],
+    ["a closed prospect's test drive that is out", { ...closed, state: 'out' }, true],
+    ["a closed prospect's courtesy booking", { ...closed, kind: 'courtesy' }, true],
+  ];
+
+  for (const [description, values, expectedResult] of CASES) {
+    it(`is ${expectedResult} for ${description}`, () => {
+      assert.equal(canChangePeriod({ ...testDrive, ...values }), expectedResult);
+    });
+  }
 });
 
 describe('getStripRange', () => {

@@ -14,14 +14,29 @@ export const isOpenBooking = (booking) => OPEN_BOOKING_STATES.includes(booking.s
 export const arePeriodsOverlapping = (first, second) =>
   isBefore(first.start, second.end) && isBefore(second.start, first.end);
 
+/** Returns the period that `booking` holds. It starts at the check-out, if that was early. */
+export const getHeldPeriod = ({ start, end, checked_out_at: checkedOutAt }) => ({
+  start: checkedOutAt && isBefore(checkedOutAt, start) ? checkedOutAt : start,
+  end,
+});
+
 /** Returns the first of `bookings`, other than `candidate` itself, that holds part of its period. */
 export const findOverlappingBooking = (bookings, candidate) =>
   bookings.find(
     (booking) =>
       booking.id !== candidate.id &&
       isOpenBooking(booking) &&
-      arePeriodsOverlapping(booking, candidate),
+      arePeriodsOverlapping(getHeldPeriod(booking), candidate),
   );
+
+/**
+ * Whether the user who received `booking` may reschedule or extend it. An erased prospect accepts
+ * no write, and a closed one no test drive that is not out yet.
+ */
+export function canChangePeriod(booking) {
+  if (!booking.is_customer_visible || booking.prospect_erased_at) return false;
+  return !booking.prospect_closed_at || booking.kind === 'courtesy' || booking.state === 'out';
+}
 
 export function findPeriodErrors({ start, end }) {
   const durationMs = differenceInMilliseconds(end, start);

@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { isAfter } from 'date-fns/isAfter';
 import { max } from 'date-fns/max';
-import { min } from 'date-fns/min';
+import { getHeldPeriod } from './bookingRules.js';
 
 const BOOKED_LEAD_MINUTES = 60;
 
@@ -34,9 +34,9 @@ export function getDetailedVehicleStatus(vehicle, now) {
 
 export const isVehicleBookable = ({ active, status }) => active && status !== 'maintenance';
 
-/** Returns the booked period, adjusted for an early check-out, the return, or a car overdue at `now`. */
+/** Returns the held period, with its end moved to the return, or to `now` for an overdue car. */
 export const getOccupiedPeriod = (booking, now) => ({
-  start: min([booking.start, booking.checked_out_at ?? booking.start]),
+  start: new Date(getHeldPeriod(booking).start),
   end:
     booking.state === 'out'
       ? max([booking.end, now])

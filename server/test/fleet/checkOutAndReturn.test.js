@@ -5,6 +5,7 @@ import pick from 'lodash/pick.js';
 import { recordBookingReturn } from '../../src/modules/fleet/bookingQueries.js';
 import { createColleague, createUser, postRecord, updateRow } from '../support/factories.js';
 import {
+  buildBookingBody,
   buildFuturePeriod,
   CHECK_OUT_VALUES,
   checkOutBooking,
@@ -47,6 +48,18 @@ describe('POST /bookings/:id/check-out', () => {
     const { body } = await user.api.get(`/vehicles/${vehicle.id}`);
 
     assert.equal(body.status, 'out');
+  });
+
+  it('holds the vehicle from an early check-out until the booked end', async () => {
+    const { user, vehicle, booking } = await createUserWithBooking(context);
+    const { checked_out_at: checkedOutAt } = await checkOutBooking(user, booking);
+
+    const { body } = await user.api.post(
+      '/bookings',
+      buildBookingBody(vehicle, buildFuturePeriod('08:00', '09:00')),
+    );
+
+    assert.deepEqual(body.overlap, { start: checkedOutAt, end: booking.end });
   });
 
   it('requires the licence check', async () => {

@@ -7,6 +7,7 @@ import {
   createProspect,
   createUser,
   getRow,
+  updateRow,
 } from '../support/factories.js';
 import {
   buildBookingBody,
@@ -17,6 +18,7 @@ import {
   createUserWithBooking,
   createUserWithVehicle,
 } from '../support/fleetFactories.js';
+import { markLost } from '../support/pipelineFactories.js';
 import { setUpTestContext } from '../support/setUpTestContext.js';
 
 const context = await setUpTestContext();
@@ -51,6 +53,17 @@ describe('GET /bookings/:id', () => {
     const { body } = await user.api.get(`/bookings/${booking.id}`);
 
     assert.deepEqual([body.customer_name, body.customer_phone], ['Priya Nair', '+353850123457']);
+  });
+
+  it("gives the prospect's closed_at", async () => {
+    const { user, vehicle } = await createUserWithVehicle(context);
+    const prospect = await createProspect(user);
+    const booking = await createBooking(user, vehicle, { prospect_id: prospect.id });
+    const { closed_at: closedAt } = await markLost(user, prospect);
+
+    const { body } = await user.api.get(`/bookings/${booking.id}`);
+
+    assert.equal(body.prospect_closed_at, closedAt);
   });
 
   it('shows the manager the customer', async () => {
@@ -166,6 +179,25 @@ describe('getFleetToday', () => {
     await createBooking(user, vehicle, buildRelativePeriod(-10, 30));
 
     const today = await user.runTransaction(getFleetToday);
+
+    assert.deepEqual(listIds(today.missed_bookings), [booking.id]);
+  });
+
+  it("omits an active salesperson's missed booking for the manager", async () => {
+    const { user } = await createEndedBooking();
+    const manager = await createColleague(context, user, { role: 'manager' });
+
+    const today = await manager.runTransaction(getFleetToday);
+
+    assert.deepEqual(today.missed_bookings, []);
+  });
+
+  it("lists a deactivated salesperson's missed booking to the manager", async () => {
+    const { user, booking } = await createEndedBooking();
+    const manager = await createColleague(context, user, { role: 'manager' });
+    await updateRow(context, 'users', user.id, { active: false });
+
+    const today = await manager.runTransaction(getFleetToday);
 
     assert.deepEqual(listIds(today.missed_bookings), [booking.id]);
   });

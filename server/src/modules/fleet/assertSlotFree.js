@@ -1,5 +1,5 @@
 import { getLocalDate, getLocalTime } from '@showlane/domain/common/dates';
-import { findOverlappingBooking } from '@showlane/domain/fleet/bookingRules';
+import { findOverlappingBooking, getHeldPeriod } from '@showlane/domain/fleet/bookingRules';
 import { ConflictError } from '../../http/errors.js';
 import { listPeriodBookings } from './bookingListQueries.js';
 
@@ -8,7 +8,7 @@ const formatInstant = (instant, timeZone) =>
 
 /**
  * Answers 409 with the `overlap` period if another booking holds part of `booking`'s slot. The
- * caller holds the vehicle's lock. The constraint bookings_no_overlap enforces the same rule, but
+ * caller holds the vehicle's lock. The constraint bookings_no_overlap also forbids overlaps, but
  * its error cannot name a row that row-level security hides.
  */
 export async function assertSlotFree(transaction, user, booking) {
@@ -16,7 +16,7 @@ export async function assertSlotFree(transaction, user, booking) {
   const overlappingBooking = findOverlappingBooking(bookings, booking);
   if (!overlappingBooking) return;
 
-  const { start, end } = overlappingBooking;
+  const { start, end } = getHeldPeriod(overlappingBooking);
   const periodText = `${formatInstant(start, user.time_zone)} to ${formatInstant(end, user.time_zone)}`;
   throw new ConflictError(
     'booking_overlap',

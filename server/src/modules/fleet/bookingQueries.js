@@ -29,6 +29,8 @@ function selectVisibleCustomer({ selectFrom }) {
       .select(({ fn }) => [
         'bookings.prospect_id',
         'bookings.calendar_event_id',
+        'prospects.closed_at as prospect_closed_at',
+        'prospects.erased_at as prospect_erased_at',
         fn.coalesce('prospects.name', 'bookings.customer_name').as('customer_name'),
         fn.coalesce('prospects.phone', 'bookings.customer_phone').as('customer_phone'),
       ])

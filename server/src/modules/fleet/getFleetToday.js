@@ -4,6 +4,8 @@ import { selectBookingsWithVehicle } from './bookingQueries.js';
 
 const MAX_BOOKING_COUNT = 20;
 
+const IS_OWNER_INACTIVE = sql`(SELECT NOT active FROM users WHERE id = slots.owner_id)`;
+
 const selectEndedBookings = (transaction, state) =>
   selectBookingsWithVehicle(transaction, sql.table('booking_slots'))
     .where('slots.state', '=', state)
@@ -12,8 +14,8 @@ const selectEndedBookings = (transaction, state) =>
     .limit(MAX_BOOKING_COUNT);
 
 /**
- * Returns the cars that are overdue (for a manager, the whole dealer's) and the user's own
- * bookings that ended with no check-out.
+ * Returns the overdue bookings (for a manager, the whole dealer's) and the user's own bookings that
+ * ended with no check-out. A manager also receives the missed bookings of deactivated users.
  */
 export async function getFleetToday(transaction, user) {
   if (!hasPermission(user, 'writeBookings')) return {};
@@ -21,7 +23,7 @@ export async function getFleetToday(transaction, user) {
   return {
     overdue_bookings: await selectEndedBookings(transaction, 'out').execute(),
     missed_bookings: await selectEndedBookings(transaction, 'booked')
-      .where('slots.owner_id', '=', user.id)
+      .where(({ eb, or }) => or([eb('slots.owner_id', '=', user.id), IS_OWNER_INACTIVE]))
       .execute(),
   };
 }

@@ -1,9 +1,9 @@
 export const COUPE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1000 400">
 <defs>
-<linearGradient id="shade-INSTANCE_ID" x1="0" y1="0" x2="0" y2="1"><stop offset="0" stop-color="#fff" stop-opacity=".30"/><stop offset=".42" stop-color="#fff" stop-opacity=".16"/><stop offset=".56" stop-color="#fff" stop-opacity="0"/><stop offset=".57" stop-color="#000" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".36"/></linearGradient>
+<linearGradient id="shade-INSTANCE_ID" x1="0" y1="0" x2="0" y2="1"><stop offset="0" stop-color="#fff" stop-opacity=".30"/><stop offset="0.42" stop-color="#fff" stop-opacity=".16"/><stop offset="0.56" stop-color="#fff" stop-opacity="0"/><stop offset="0.57" stop-color="#000" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".36"/></linearGradient>
 <linearGradient id="glass-INSTANCE_ID" x1="0" y1="0" x2=".25" y2="1"><stop offset="0" stop-color="#4a5868"/><stop offset="1" stop-color="#10151c"/></linearGradient>
 <linearGradient id="crease-INSTANCE_ID" x1="0" y1="0" x2="0" y2="1"><stop offset="0" stop-color="#000" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".22"/></linearGradient>
-<radialGradient id="shadow-INSTANCE_ID"><stop offset=".45" stop-color="#000" stop-opacity=".5"/><stop offset="1" stop-color="#000" stop-opacity="0"/></radialGradient>
+<radialGradient id="shadow-INSTANCE_ID"><stop offset="0.45" stop-color="#000" stop-opacity=".5"/><stop offset="1" stop-color="#000" stop-opacity="0"/></radialGradient>
 <clipPath id="body-INSTANCE_ID"><path d="M104 314 C80 310 66 294 64 270 C63 250 68 234 74 222 L68 198 C68 192 74 190 82 191 C100 192 116 191 130 188 C200 160 290 124 370 117 C420 112 470 113 508 122 C556 134 612 166 656 190 C752 190 858 208 908 234 C930 246 938 258 938 274 L937 300 C937 314 930 323 915 324 L845.3 326 A79 79 0 1 0 704.7 326 L320.3 326 A79 79 0 1 0 179.7 326Z"/></clipPath><clipPath id="window-INSTANCE_ID"><path d="M252 178 C292 150 335 132 382 128 C425 124 466 125 498 133 C538 144 584 172 618 196 C500 197 360 192 252 178Z"/></clipPath>
 </defs>
 <ellipse cx="505" cy="358" rx="482.5" ry="20" fill="url(#shadow-INSTANCE_ID)"/>

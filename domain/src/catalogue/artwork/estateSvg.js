@@ -1,9 +1,9 @@
 export const ESTATE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1000 400">
 <defs>
-<linearGradient id="shade-INSTANCE_ID" x1="0" y1="0" x2="0" y2="1"><stop offset="0" stop-color="#fff" stop-opacity=".30"/><stop offset=".42" stop-color="#fff" stop-opacity=".16"/><stop offset=".56" stop-color="#fff" stop-opacity="0"/><stop offset=".57" stop-color="#000" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".36"/></linearGradient>
+<linearGradient id="shade-INSTANCE_ID" x1="0" y1="0" x2="0" y2="1"><stop offset="0" stop-color="#fff" stop-opacity=".30"/><stop offset="0.42" stop-color="#fff" stop-opacity=".16"/><stop offset="0.56" stop-color="#fff" stop-opacity="0"/><stop offset="0.57" stop-color="#000" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".36"/></linearGradient>
 <linearGradient id="glass-INSTANCE_ID" x1="0" y1="0" x2=".25" y2="1"><stop offset="0" stop-color="#4a5868"/><stop offset="1" stop-color="#10151c"/></linearGradient>
 <linearGradient id="crease-INSTANCE_ID" x1="0" y1="0" x2="0" y2="1"><stop offset="0" stop-color="#000" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".22"/></linearGradient>
-<radialGradient id="shadow-INSTANCE_ID"><stop offset=".45" stop-color="#000" stop-opacity=".5"/><stop offset="1" stop-color="#000" stop-opacity="0"/></radialGradient>
+<radialGradient id="shadow-INSTANCE_ID"><stop offset="0.45" stop-color="#000" stop-opacity=".5"/><stop offset="1" stop-color="#000" stop-opacity="0"/></radialGradient>
 <clipPath id="body-INSTANCE_ID"><path d="M92 312 C68 308 55 292 53 268 C52 246 56 230 62 218 C60 200 64 188 74 176 C90 156 110 136 128 121 L112 112 C112 107 118 104 128 103 C250 92 450 88 533 101 C585 113 650 152 700 177 C782 182 870 196 918 218 C939 228 948 242 949 262 L948 292 C948 308 942 318 927 320 L861.6 322 A78 78 0 1 0 718.4 322 L321.6 322 A78 78 0 1 0 178.4 322Z"/></clipPath><clipPath id="window-INSTANCE_ID"><path d="M148 168 C162 146 184 124 212 117 C320 108 460 104 524 114 C565 124 622 157 662 184 C500 184 300 178 148 168Z"/></clipPath>
 </defs>
 <ellipse cx="505" cy="358" rx="490" ry="20" fill="url(#shadow-INSTANCE_ID)"/>

@@ -1,9 +1,9 @@
 export const HATCHBACK_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1000 400">
 <defs>
-<linearGradient id="shade-INSTANCE_ID" x1="0" y1="0" x2="0" y2="1"><stop offset="0" stop-color="#fff" stop-opacity=".30"/><stop offset=".42" stop-color="#fff" stop-opacity=".16"/><stop offset=".56" stop-color="#fff" stop-opacity="0"/><stop offset=".57" stop-color="#000" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".36"/></linearGradient>
+<linearGradient id="shade-INSTANCE_ID" x1="0" y1="0" x2="0" y2="1"><stop offset="0" stop-color="#fff" stop-opacity=".30"/><stop offset="0.42" stop-color="#fff" stop-opacity=".16"/><stop offset="0.56" stop-color="#fff" stop-opacity="0"/><stop offset="0.57" stop-color="#000" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".36"/></linearGradient>
 <linearGradient id="glass-INSTANCE_ID" x1="0" y1="0" x2=".25" y2="1"><stop offset="0" stop-color="#4a5868"/><stop offset="1" stop-color="#10151c"/></linearGradient>
 <linearGradient id="crease-INSTANCE_ID" x1="0" y1="0" x2="0" y2="1"><stop offset="0" stop-color="#000" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".22"/></linearGradient>
-<radialGradient id="shadow-INSTANCE_ID"><stop offset=".45" stop-color="#000" stop-opacity=".5"/><stop offset="1" stop-color="#000" stop-opacity="0"/></radialGradient>
+<radialGradient id="shadow-INSTANCE_ID"><stop offset="0.45" stop-color="#000" stop-opacity=".5"/><stop offset="1" stop-color="#000" stop-opacity="0"/></radialGradient>
 <clipPath id="body-INSTANCE_ID"><path d="M146 314 C120 310 108 294 107 268 C106 246 110 230 116 218 C114 200 118 186 128 174 C142 156 160 136 178 120 L162 110 C162 105 168 102 178 101 C270 88 420 82 500 94 C552 104 622 146 672 174 C752 180 826 196 864 218 C884 230 892 244 893 264 L892 292 C892 308 886 318 871 320 L822.9 322 A77 77 0 1 0 681.1 322 L322.9 322 A77 77 0 1 0 181.1 322Z"/></clipPath><clipPath id="window-INSTANCE_ID"><path d="M236 164 C248 142 268 118 296 108 C360 100 440 98 492 107 C534 116 594 154 634 182 C510 182 360 176 236 164Z"/></clipPath>
 </defs>
 <ellipse cx="505" cy="358" rx="470" ry="20" fill="url(#shadow-INSTANCE_ID)"/>

@@ -1,9 +1,9 @@
 export const SALOON_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1000 400">
 <defs>
-<linearGradient id="shade-INSTANCE_ID" x1="0" y1="0" x2="0" y2="1"><stop offset="0" stop-color="#fff" stop-opacity=".30"/><stop offset=".42" stop-color="#fff" stop-opacity=".16"/><stop offset=".56" stop-color="#fff" stop-opacity="0"/><stop offset=".57" stop-color="#000" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".36"/></linearGradient>
+<linearGradient id="shade-INSTANCE_ID" x1="0" y1="0" x2="0" y2="1"><stop offset="0" stop-color="#fff" stop-opacity=".30"/><stop offset="0.42" stop-color="#fff" stop-opacity=".16"/><stop offset="0.56" stop-color="#fff" stop-opacity="0"/><stop offset="0.57" stop-color="#000" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".36"/></linearGradient>
 <linearGradient id="glass-INSTANCE_ID" x1="0" y1="0" x2=".25" y2="1"><stop offset="0" stop-color="#4a5868"/><stop offset="1" stop-color="#10151c"/></linearGradient>
 <linearGradient id="crease-INSTANCE_ID" x1="0" y1="0" x2="0" y2="1"><stop offset="0" stop-color="#000" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".22"/></linearGradient>
-<radialGradient id="shadow-INSTANCE_ID"><stop offset=".45" stop-color="#000" stop-opacity=".5"/><stop offset="1" stop-color="#000" stop-opacity="0"/></radialGradient>
+<radialGradient id="shadow-INSTANCE_ID"><stop offset="0.45" stop-color="#000" stop-opacity=".5"/><stop offset="1" stop-color="#000" stop-opacity="0"/></radialGradient>
 <clipPath id="body-INSTANCE_ID"><path d="M92 312 C68 308 55 292 53 268 C52 246 56 228 62 214 L58 190 C58 184 62 181 70 181 C98 180 126 177 150 172 C205 142 272 112 350 103 C410 96 488 96 533 105 C584 117 648 153 698 178 C780 182 868 196 916 218 C937 228 946 242 947 262 L946 292 C946 308 940 318 925 320 L858.6 322 A78 78 0 1 0 715.4 322 L314.6 322 A78 78 0 1 0 171.4 322Z"/></clipPath><clipPath id="window-INSTANCE_ID"><path d="M212 172 C254 142 305 120 365 114 C420 109 484 109 523 117 C564 127 620 158 660 185 C520 185 350 180 212 172Z"/></clipPath>
 </defs>
 <ellipse cx="505" cy="358" rx="492" ry="20" fill="url(#shadow-INSTANCE_ID)"/>

@@ -1,9 +1,9 @@
 export const SUV_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1000 400">
 <defs>
-<linearGradient id="shade-INSTANCE_ID" x1="0" y1="0" x2="0" y2="1"><stop offset="0" stop-color="#fff" stop-opacity=".30"/><stop offset=".42" stop-color="#fff" stop-opacity=".16"/><stop offset=".56" stop-color="#fff" stop-opacity="0"/><stop offset=".57" stop-color="#000" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".36"/></linearGradient>
+<linearGradient id="shade-INSTANCE_ID" x1="0" y1="0" x2="0" y2="1"><stop offset="0" stop-color="#fff" stop-opacity=".30"/><stop offset="0.42" stop-color="#fff" stop-opacity=".16"/><stop offset="0.56" stop-color="#fff" stop-opacity="0"/><stop offset="0.57" stop-color="#000" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".36"/></linearGradient>
 <linearGradient id="glass-INSTANCE_ID" x1="0" y1="0" x2=".25" y2="1"><stop offset="0" stop-color="#4a5868"/><stop offset="1" stop-color="#10151c"/></linearGradient>
 <linearGradient id="crease-INSTANCE_ID" x1="0" y1="0" x2="0" y2="1"><stop offset="0" stop-color="#000" stop-opacity="0"/><stop offset="1" stop-color="#000" stop-opacity=".22"/></linearGradient>
-<radialGradient id="shadow-INSTANCE_ID"><stop offset=".45" stop-color="#000" stop-opacity=".5"/><stop offset="1" stop-color="#000" stop-opacity="0"/></radialGradient>
+<radialGradient id="shadow-INSTANCE_ID"><stop offset="0.45" stop-color="#000" stop-opacity=".5"/><stop offset="1" stop-color="#000" stop-opacity="0"/></radialGradient>
 <clipPath id="body-INSTANCE_ID"><path d="M108 298 C82 294 69 276 68 250 C67 228 70 208 76 194 C74 174 78 160 88 147 C102 126 122 102 140 84 L122 74 C122 69 128 66 138 65 C260 52 440 48 522 61 C570 72 632 116 680 144 C764 148 852 158 900 178 C922 188 930 204 931 228 L931 272 C931 292 922 304 905 306 L854.3 308 A86 86 0 1 0 689.7 308 L332.3 308 A86 86 0 1 0 167.7 308Z"/></clipPath><clipPath id="window-INSTANCE_ID"><path d="M178 130 C192 108 212 86 240 78 C330 68 450 65 512 74 C552 84 604 122 642 152 C520 152 400 150 290 146 C250 144 210 138 178 130Z"/></clipPath>
 </defs>
 <ellipse cx="505" cy="358" rx="481" ry="20" fill="url(#shadow-INSTANCE_ID)"/>

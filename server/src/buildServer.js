@@ -15,11 +15,15 @@ import { rateLimitPlugin } from './plugins/rateLimitPlugin.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
+// Importing every module can outlast Fastify's default of 10 seconds on a busy machine.
+const PLUGIN_TIMEOUT_MS = 60_000;
+
 /** Builds the API. `emailSender` and `smsSender` are null when that channel is not configured. */
 export async function buildServer({ config, database, emailSender, smsSender }) {
   const server = Fastify({
     logger: buildLoggerOptions(config),
     bodyLimit: MAX_BODY_BYTES,
+    pluginTimeout: PLUGIN_TIMEOUT_MS,
     trustProxy: config.trustedProxies,
     frameworkErrors: handleError,
   });

@@ -87,7 +87,8 @@ export async function editBooking(transaction, user, id, { previous_values, ...c
     await lockChangedSlot(transaction, user, { ...booking, ...changes });
   }
 
-  if (!isEmpty(changes)) await updateBooking(transaction, id, changes);
+  const values = { ...changes, ...(prospect && getProspectFields(prospect)) };
+  if (!isEmpty(values)) await updateBooking(transaction, id, values);
   return getBooking(transaction, id);
 }
 

@@ -58,9 +58,12 @@ CREATE INDEX ON messages (prospect_id);
 
 ALTER TABLE messages ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT, UPDATE ON messages TO showlane_dealer, showlane_region, showlane_national;
-CREATE POLICY campaign_scope ON messages TO showlane_dealer, showlane_region, showlane_national
-  USING (campaign_id IN (SELECT id FROM marketing_campaigns))
+CREATE POLICY read_scope ON messages FOR SELECT TO showlane_dealer, showlane_region, showlane_national
+  USING (campaign_id IN (SELECT id FROM marketing_campaigns));
+CREATE POLICY send_scope ON messages FOR INSERT TO showlane_dealer, showlane_region, showlane_national
   WITH CHECK (campaign_id IN (SELECT id FROM marketing_campaigns WHERE org_id = get_current_org_id()));
+CREATE POLICY retry_scope ON messages FOR UPDATE TO showlane_dealer, showlane_region, showlane_national
+  USING (campaign_id IN (SELECT id FROM marketing_campaigns WHERE org_id = get_current_org_id()));
 
 -- An address key can be matched to a known address, and a provider's id to the provider's log.
 CREATE FUNCTION erase_message_identifiers() RETURNS trigger

@@ -8,6 +8,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import { buildLoggerOptions } from './loggerOptions.js';
 import { appVersionPlugin } from './plugins/appVersionPlugin.js';
 import { authenticationPlugin } from './plugins/authenticationPlugin.js';
+import { cacheControlPlugin } from './plugins/cacheControlPlugin.js';
 import { connectionDrainPlugin } from './plugins/connectionDrainPlugin.js';
 import { errorMappingPlugin, handleError } from './plugins/errorMappingPlugin.js';
 import { openApiPlugin } from './plugins/openApiPlugin.js';
@@ -32,6 +33,7 @@ export async function buildServer({ config, database, emailSender, smsSender }) 
   await server.register(errorMappingPlugin);
   await server.register(connectionDrainPlugin);
   await server.register(helmet);
+  await server.register(cacheControlPlugin);
   await server.register(cors, {
     origin: config.corsOrigin ?? false,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

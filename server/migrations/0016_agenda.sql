@@ -53,8 +53,11 @@ CREATE TRIGGER reassign_activity BEFORE UPDATE OF owner_id ON activities
   WHEN (OLD.owner_id <> NEW.owner_id AND NEW.done_at IS NULL AND NEW.cancelled_at IS NULL)
   EXECUTE FUNCTION reassign_activity();
 
-CREATE TRIGGER clear_calendar_event_id BEFORE UPDATE OF owner_id ON activities
-  FOR EACH ROW WHEN (OLD.owner_id <> NEW.owner_id) EXECUTE FUNCTION clear_calendar_event_id();
+-- A device may turn sync off without knowing that another has claimed the event.
+CREATE TRIGGER clear_calendar_event_id BEFORE UPDATE OF owner_id, sync_to_calendar ON activities
+  FOR EACH ROW
+  WHEN (OLD.owner_id <> NEW.owner_id OR (OLD.sync_to_calendar AND NOT NEW.sync_to_calendar))
+  EXECUTE FUNCTION clear_calendar_event_id();
 
 CREATE TRIGGER clear_calendar_event_id BEFORE UPDATE OF owner_id ON bookings
   FOR EACH ROW WHEN (OLD.owner_id <> NEW.owner_id) EXECUTE FUNCTION clear_calendar_event_id();

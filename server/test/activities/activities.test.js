@@ -178,6 +178,18 @@ describe('PATCH /activities/:id', () => {
     assert.equal(response.status, 409);
   });
 
+  it('clears calendar_event_id when sync_to_calendar is turned off', async () => {
+    const { salesperson, prospect, patchActivity } = await setUpProspect();
+    const activity = await createActivity(salesperson, prospect, {
+      sync_to_calendar: true,
+      calendar_event_id: 'phone',
+    });
+
+    const { body } = await patchActivity(activity, { sync_to_calendar: false });
+
+    assert.equal(body.calendar_event_id, null);
+  });
+
   it('accepts a reschedule whose previous due_at is current', async () => {
     const { salesperson, prospect, patchActivity } = await setUpProspect();
     const activity = await createActivity(salesperson, prospect);

@@ -33,6 +33,7 @@ async function readRequest(incoming) {
  *
  * `setHandler('PATCH /prospects/:id', (request, callPrevious) => body)` adds or overrides a route.
  * A handler delays by awaiting, fails by throwing FakeApiError, or returns DROP_CONNECTION.
+ * A string is sent as an HTML page.
  */
 export async function startFakeApi() {
   const handlers = [];
@@ -57,6 +58,7 @@ export async function startFakeApi() {
         handlers.filter(({ pattern }) => pattern.test(request.route)),
       );
       if (body === DROP_CONNECTION) outgoing.destroy();
+      else if (typeof body === 'string') outgoing.setHeader('content-type', 'text/html').end(body);
       else sendJson(200, body);
     } catch (error) {
       if (!(error instanceof FakeApiError)) throw error;

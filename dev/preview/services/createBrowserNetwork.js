@@ -1,22 +1,12 @@
-const POLL_INTERVAL_MS = 5000;
+import { createReachabilityMonitor } from '@showlane/app/src/services/createReachabilityMonitor';
 
-export function createBrowserNetwork(apiUrl) {
-  let reportReachability = () => {};
-
-  async function checkReachability() {
-    const response = await fetch(`${apiUrl}/health`, { cache: 'no-store' }).catch(() => null);
-    reportReachability(navigator.onLine && Boolean(response?.ok));
-  }
-
-  return {
-    checkReachability,
-    subscribeToReachability(listener) {
-      reportReachability = listener;
-      const intervalId = setInterval(checkReachability, POLL_INTERVAL_MS);
-      window.ononline = checkReachability;
-      window.onoffline = () => listener(false);
-      checkReachability();
-      return () => clearInterval(intervalId);
-    },
-  };
+function subscribeToConnection(listener) {
+  const controller = new AbortController();
+  window.addEventListener('online', () => listener(true), { signal: controller.signal });
+  window.addEventListener('offline', () => listener(false), { signal: controller.signal });
+  listener(navigator.onLine);
+  return () => controller.abort();
 }
+
+export const createBrowserNetwork = (apiUrl) =>
+  createReachabilityMonitor(apiUrl, subscribeToConnection);

@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   '@sentry',
+  '@formatjs',
   'standard-navigation',
   'lucide-react-native',
   'color',

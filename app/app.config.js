@@ -3,6 +3,8 @@ const { version } = require('./package.json');
 const APP_IDENTIFIER = 'com.showlane.app';
 const CHARCOAL = '#1A1A1A';
 const ORANGE = '#FF6B35';
+// Android's date and time dialogs put white text on this colour, and default to teal.
+const PICKER_ACCENT = { light: '#C2410C' };
 
 module.exports = {
   name: 'Showlane',
@@ -39,6 +41,15 @@ module.exports = {
   },
   plugins: [
     [
+      '@react-native-community/datetimepicker',
+      {
+        android: {
+          datePicker: { colorAccent: PICKER_ACCENT },
+          timePicker: { headerBackground: PICKER_ACCENT, numbersSelectorColor: PICKER_ACCENT },
+        },
+      },
+    ],
+    [
       'expo-calendar',
       {
         calendarPermission:
@@ -61,7 +72,7 @@ module.exports = {
     ],
   ],
   extra: {
-    apiUrl: process.env.API_URL,
+    apiUrl: process.env.API_URL || undefined,
     developmentApiPort: process.env.DEVELOPMENT_API_PORT ?? '3000',
     sentryDsn: process.env.SENTRY_DSN,
   },

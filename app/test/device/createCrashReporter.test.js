@@ -36,6 +36,18 @@ describe('createCrashReporter', () => {
     });
   });
 
+  it.each([
+    ['Cannot open mailto:priya@example.com', 'Cannot open [removed]'],
+    ['Cannot open tel:+353850123456', 'Cannot open tel:[removed]'],
+    ['Bad URL /prospects?search_text=priya', 'Bad URL /prospects[removed]'],
+  ])('removes the personal data from the error message "%s"', (value, expected) => {
+    const event = getSentryOptions().beforeSend({
+      exception: { values: [{ type: 'Error', value }] },
+    });
+
+    expect(event.exception.values).toEqual([{ type: 'Error', value: expected }]);
+  });
+
   it('removes every personal field from an event', () => {
     const event = getSentryOptions().beforeSend({
       user: { email: 'priya@example.com' },

@@ -24,6 +24,8 @@ export const AuthProvider = ({ config, children }) => {
 
   useEffect(() => {
     authService.restoreSession();
+    // Android may destroy and recreate the activity, and so this tree, in one JavaScript runtime.
+    return authService.suspendSession;
   }, [authService]);
 
   const auth = useMemo(() => ({ config, ...state, ...authService }), [config, state, authService]);

@@ -7,8 +7,8 @@ import { ApiError } from '../services/api/ApiError';
 import { describeError } from '../utils/describeError';
 
 /**
- * react-hook-form with the app's conventions. Returns its methods, `submitForm`, `isSaved`,
- * `hasUnsavedChanges`, and `markSaved` for an action that ends the form in another way.
+ * react-hook-form with the app's conventions. Returns its methods, `submitForm`, `isSaving`,
+ * `isSaved`, `hasUnsavedChanges`, and `markSaved` for an action that ends the form in another way.
  *
  * @param options.schema The domain schema that the server also uses.
  * @param options.onSubmit Saves the parsed values. If it throws, field errors show under their
@@ -25,6 +25,7 @@ export function useAppForm({
   const { haptics, crashReporter } = useServices();
   const form = useForm({ resolver: zodResolver(schema), defaultValues, mode: 'onTouched' });
   const [completedSave, setCompletedSave] = useState(null);
+  const [isSaving, setIsSaving] = useState(false);
   const isSubmittingRef = useRef(false);
 
   const notifySaved = useEffectEvent((result) => onSaved?.(result));
@@ -46,6 +47,7 @@ export function useAppForm({
   }
 
   async function saveValues(values) {
+    setIsSaving(true);
     try {
       const result = await onSubmit(values);
       haptics.signalSuccess();
@@ -53,6 +55,7 @@ export function useAppForm({
     } catch (error) {
       showSaveError(error);
     }
+    setIsSaving(false);
   }
 
   // The ref catches a second tap that arrives before the button has re-rendered as busy.
@@ -68,6 +71,7 @@ export function useAppForm({
     ...form,
     submitForm,
     markSaved,
+    isSaving,
     isSaved,
     hasUnsavedChanges: form.formState.isDirty && !isSaved,
   };

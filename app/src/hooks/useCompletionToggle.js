@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../contexts/ServicesContext';
 import { useToast } from '../contexts/ToastContext';
-import { invalidateAfterWrite } from '../services/storage/openQueryCache';
+import { invalidateAfterWrite } from '../services/storage/createQueryClient';
 import { describeError } from '../utils/describeError';
 
 /**

@@ -1,22 +1,16 @@
-import difference from 'lodash/difference';
 import { useEffect } from 'react';
 import { useSession } from '../contexts/AuthContext';
-import { purgeProspects } from '../services/sync/purgeProspects';
 import { useToday } from './useToday';
 
-async function purgeNewlyErased(session, erasedIds) {
-  const newIds = difference(erasedIds, await session.userStorage.readValue('purged-prospect-ids'));
-  if (newIds.length === 0) return;
-  await purgeProspects(session, newIds);
-  await session.userStorage.writeValue('purged-prospect-ids', erasedIds);
-}
-
-/** Removes from this device the prospects that Today reports as erased. */
+/**
+ * Removes from this device the prospects that Today reports as erased. It runs again at each
+ * start, because the app may have been killed before the purged cache was stored.
+ */
 export function useErasurePurge() {
-  const session = useSession();
+  const { purgeProspects } = useSession();
   const erasedIds = useToday().data?.erased_prospect_ids;
 
   useEffect(() => {
-    if (erasedIds) purgeNewlyErased(session, erasedIds);
-  }, [session, erasedIds]);
+    if (erasedIds?.length > 0) purgeProspects(erasedIds);
+  }, [purgeProspects, erasedIds]);
 }

@@ -9,7 +9,7 @@ import { useWaitingEntries } from './useOutbox';
 /** Returns `{ requestSignOut, isSigningOut }`. `requestSignOut` confirms first. */
 export function useSignOut() {
   const { t } = useTranslation();
-  const { session, signOut } = useAuth();
+  const { signOut } = useAuth();
   const askConfirmation = useConfirm();
   const waitingEntries = useWaitingEntries();
   const [isSigningOut, setIsSigningOut] = useState(false);
@@ -26,7 +26,7 @@ export function useSignOut() {
     });
     if (!isConfirmed) return;
     setIsSigningOut(true);
-    await signOut(session);
+    await signOut();
   }
 
   return { requestSignOut, isSigningOut };

@@ -10,10 +10,8 @@ export function useSyncTriggers() {
   const { outbox, calendarSync, queryClient } = useSession();
 
   useEffect(() => {
-    const runSync = () => {
-      outbox.flushOutbox();
-      calendarSync.syncCalendar();
-    };
+    // A queued edit would otherwise keep the event of an activity that was cancelled elsewhere.
+    const runSync = () => outbox.flushOutbox().then(calendarSync.syncCalendar);
 
     const unsubscribers = [
       onlineManager.subscribe((isOnline) => isOnline && runSync()),

@@ -6,27 +6,29 @@ import { createCredentialStore } from './storage/createCredentialStore';
 /** Signs users in and out, and reports each change of AuthProvider's state to `onChange`. */
 export function createAuthService({ config, services, onChange }) {
   const credentialStore = createCredentialStore(services);
+  let session = null;
 
   function handleApiError(error) {
     if (error.status === 426) onChange({ isUpdateRequired: true });
-    if (error.isTemporary && error.code !== 'cancelled') services.network.checkReachability();
+    if (error.isTemporary) services.network.checkReachability();
   }
 
   const createClient = () => createApiClient({ config, onError: handleApiError });
   const publicApi = createClient();
 
-  async function endSession(closeSession, hasSessionEnded) {
-    await closeSession();
-    onChange({ user: null, session: null, hasSessionEnded });
+  async function endSession({ hasSessionEnded }) {
+    await session.closeSession();
+    session = null;
+    onChange({ user: null, session, hasSessionEnded });
   }
 
   async function startSession(credentials) {
-    const session = await openSession({
+    session = await openSession({
       services,
       createClient,
       credentialStore,
       credentials,
-      onEnded: (closeSession) => endSession(closeSession, true),
+      onEnded: () => endSession({ hasSessionEnded: true }),
     });
     onChange({ user: credentials.user, session });
   }
@@ -46,12 +48,13 @@ export function createAuthService({ config, services, onChange }) {
 
     async signIn({ email, password }) {
       const { user, ...tokens } = await postSignIn(publicApi, { email, password });
-      await credentialStore.writeTokens(tokens);
-      await credentialStore.writeUser(user);
+      await credentialStore.writeCredentials({ tokens, user });
       await startSession({ tokens, user });
     },
 
-    signOut: (session) => endSession(session.closeSession, false),
+    signOut: () => endSession({ hasSessionEnded: false }),
+
+    suspendSession: () => session?.suspendSession(),
 
     async updateUser(user) {
       onChange({ user });

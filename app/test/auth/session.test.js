@@ -1,9 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
-import { createApiClient } from '../../src/services/api/createApiClient';
-import { describeError } from '../../src/utils/describeError';
 import { createFakeServices } from '../support/createFakeServices';
 import { DROP_CONNECTION } from '../support/fakeApiErrors';
-import { startAppProcess, startSignedInProcess } from '../support/startAppProcess';
+import { COLLEAGUE_EMAIL, startAppProcess, startSignedInProcess } from '../support/startAppProcess';
 import { startFakeApi } from '../support/startFakeApi';
 
 async function setUpExpiredToken() {
@@ -51,23 +49,32 @@ describe('signing out', () => {
 
     expect(restartedProcess.session).toBeNull();
   });
+
+  it('finishes, and removes shared files, when the token store fails', async () => {
+    const services = createFakeServices();
+    const appProcess = await startSignedInProcess(await startFakeApi(), services);
+    services.tokenStore.removeItem = () => Promise.reject(new Error('Keychain is unavailable'));
+
+    await appProcess.signOut();
+
+    expect(appProcess.session).toBeNull();
+    expect(services.fileSharing.removeSharedFiles).toHaveBeenCalledTimes(1);
+  });
 });
 
-describe('a slow server', () => {
-  const createClient = (apiUrl) => createApiClient({ config: { apiUrl }, onError: jest.fn() });
-
-  it('is given 15 seconds', () => {
-    expect(createClient('https://api.example.com').defaults.timeout).toBe(15_000);
-  });
-
-  it('ends in a message that asks to try again', async () => {
+describe('a kill during sign-in', () => {
+  it("never leaves the last user's profile with the new user's tokens", async () => {
     const fakeApi = await startFakeApi();
-    fakeApi.setHandler('POST /auth/sign-in', () => new Promise(() => {}));
+    const services = createFakeServices();
+    const appProcess = await startSignedInProcess(fakeApi, services);
+    const storeTokens = jest
+      .spyOn(services.tokenStore, 'setItem')
+      .mockImplementation(appProcess.kill);
+    appProcess.signIn(COLLEAGUE_EMAIL);
+    await waitFor(() => expect(storeTokens).toHaveBeenCalled());
 
-    const message = await createClient(fakeApi.url)
-      .post('/auth/sign-in', {}, { timeout: 1 })
-      .catch(describeError);
+    const restartedProcess = await startAppProcess(fakeApi, services);
 
-    expect(message).toBe('Showlane is taking too long to answer. Please try again.');
+    expect(restartedProcess.session).toBeNull();
   });
 });

@@ -22,6 +22,7 @@ const DETAILS = {
 const buildCalendar = (values) => ({
   id: 'default',
   isPrimary: true,
+  isVisible: true,
   allowsModifications: true,
   ...values,
 });
@@ -49,6 +50,12 @@ describe('deviceCalendar', () => {
     ]);
 
     expect(await listCalendarIds()).toEqual(['default', 'family']);
+  });
+
+  it('omits a hidden calendar only on Android, which cannot list its events', async () => {
+    ExpoCalendar.getCalendars.mockResolvedValue([buildCalendar({ isVisible: false })]);
+
+    expect(await listCalendarIds()).toEqual(Platform.select({ android: [], ios: ['default'] }));
   });
 
   it('asks for event calendars only', async () => {

@@ -10,6 +10,8 @@ export const SALES_EMAIL = 'sales@showlane.test';
 
 /** Starts the whole app on a phone-sized window, against a fake API. */
 export function renderApp(fakeApi, services = createFakeServices()) {
+  // The app runs on real timers and real HTTP, so its updates are awaited and not queued by act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
   render(<App config={{ apiUrl: fakeApi.url, appVersion: '1.0.0' }} services={services} />);
   return services;
@@ -17,9 +19,10 @@ export function renderApp(fakeApi, services = createFakeServices()) {
 
 export async function storeSession(fakeApi, services, email = SALES_EMAIL) {
   const user = fakeApi.getUser(email);
-  const credentialStore = createCredentialStore(services);
-  await credentialStore.writeTokens(fakeApi.issueTokens(user));
-  await credentialStore.writeUser(user);
+  await createCredentialStore(services).writeCredentials({
+    tokens: fakeApi.issueTokens(user),
+    user,
+  });
 }
 
 /** Starts the app with a stored session, waits for its tabs, and returns the device's services. */

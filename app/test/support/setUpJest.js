@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -20,5 +21,8 @@ jest.mock('axios', () => {
   axios.defaults.proxy = false;
   return axios;
 });
+
+// The preset reports version 1000, for which React Navigation uses an API that is deprecated in ours.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
 
 configure({ asyncUtilTimeout: 15_000 });

@@ -1,4 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
+import mapValues from 'lodash/mapValues';
+import noop from 'lodash/noop';
 import { DEV_PASSWORD } from '../../../dev/accounts';
 import { createAuthService } from '../../src/services/createAuthService';
 
@@ -13,17 +15,26 @@ afterEach(() => {
 
 /** Runs the app's services with no screens, restoring the session stored on the device, if any. */
 export async function startAppProcess(fakeApi, services) {
+  let isKilled = false;
+  const storage = mapValues(
+    services.storage,
+    (method) => (key, value) => (isKilled ? new Promise(noop) : method(key, value)),
+  );
+
   const appProcess = {
     session: null,
     signIn: (email = 'sales@showlane.test') =>
       authService.signIn({ email, password: DEV_PASSWORD }),
-    signOut: () => authService.signOut(appProcess.session),
-    /** From here on, the process stores nothing, whatever answers it gets. */
-    kill: () => appProcess.session?.outbox.stopSending(),
+    signOut: () => authService.signOut(),
+    /** From here on, the process sends no write, and its storage calls never run. */
+    kill() {
+      isKilled = true;
+      authService.suspendSession();
+    },
   };
   const authService = createAuthService({
     config: { apiUrl: fakeApi.url, appVersion: '1.0.0' },
-    services,
+    services: { ...services, storage },
     onChange: (changes) => Object.assign(appProcess, changes),
   });
 

@@ -1,58 +1,15 @@
-import { addHours } from 'date-fns/addHours';
-import fc from 'fast-check';
 import { buildEventDetails } from '../../src/services/sync/calendarEvents';
-import { createFakeServices } from '../support/createFakeServices';
-import { DROP_CONNECTION } from '../support/fakeApiErrors';
+import { DROP_CONNECTION, FakeApiError } from '../support/fakeApiErrors';
 import { buildActivity } from '../support/records';
-import { startSignedInProcess } from '../support/startAppProcess';
 import { startFakeApi } from '../support/startFakeApi';
+import {
+  setUpActivity,
+  setUpSyncedActivity,
+  shiftInstant,
+  startDevice,
+} from './calendarTestSupport';
 
-const shiftInstant = (instant, hourCount) => addHours(instant, hourCount).toISOString();
-
-async function startDevice(fakeApi, serviceOverrides) {
-  const services = { ...createFakeServices(), ...serviceOverrides };
-  const { calendar } = services;
-  calendar.setState({ permission: 'granted' });
-  const appProcess = await startSignedInProcess(fakeApi, services);
-  const listEvents = () => calendar.getState().events;
-
-  return {
-    appProcess,
-    calendar,
-    listEvents,
-    async runSync() {
-      const outcome = await appProcess.session.calendarSync.syncCalendar();
-      await appProcess.session.outbox.flushOutbox();
-      return outcome;
-    },
-    moveEvent(hourCount) {
-      const [event] = listEvents();
-      return calendar.updateEvent(event, {
-        startsAt: shiftInstant(event.startsAt, hourCount),
-        endsAt: shiftInstant(event.endsAt, hourCount),
-      });
-    },
-  };
-}
-
-/** `activity` is the fake server's own record, so changing it is a change made on another device. */
-async function setUpActivity(values) {
-  const fakeApi = await startFakeApi();
-  const phone = await startDevice(fakeApi);
-  const activity = buildActivity({
-    user_id: phone.appProcess.user.id,
-    sync_to_calendar: true,
-    ...values,
-  });
-  fakeApi.activities.set(activity.id, activity);
-  return { fakeApi, phone, activity };
-}
-
-async function setUpSyncedActivity() {
-  const setup = await setUpActivity();
-  await setup.phone.runSync();
-  return setup;
-}
+afterEach(() => jest.restoreAllMocks());
 
 describe('from the app to the calendar', () => {
   it("creates an event with the prospect's name, the type and a link", async () => {
@@ -86,6 +43,29 @@ describe('from the app to the calendar', () => {
     expect(phone.listEvents()).toEqual([]);
   });
 
+  it('removes the events of a user whose new role has no agenda', async () => {
+    const { fakeApi, phone } = await setUpSyncedActivity();
+    fakeApi.setHandler('GET /calendar-items', () => {
+      throw new FakeApiError(403, 'forbidden');
+    });
+
+    await phone.runSync();
+
+    expect(phone.listEvents()).toEqual([]);
+  });
+
+  it('prefers the fetched time to a write that was sent in the same millisecond', async () => {
+    const { phone, activity } = await setUpSyncedActivity();
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    await phone.moveEvent(3);
+    await phone.runSync();
+    activity.due_at = shiftInstant(activity.due_at, 1);
+
+    await phone.runSync();
+
+    expect(phone.listEvents()).toMatchObject([{ startsAt: activity.due_at }]);
+  });
+
   it('removes nothing when the fetch fails', async () => {
     const { fakeApi, phone } = await setUpSyncedActivity();
     fakeApi.setHandler('GET /calendar-items', () => DROP_CONNECTION);
@@ -99,6 +79,7 @@ describe('from the app to the calendar', () => {
     const phone = await startDevice(await startFakeApi());
     const colleagueEvent = {
       id: 'colleague',
+      calendarId: 'personal',
       ...buildEventDetails(buildActivity({ user_id: 'other' })),
     };
     const events = [colleagueEvent, { ...colleagueEvent, id: 'dentist', notes: 'Dentist' }];
@@ -166,6 +147,16 @@ describe('from the calendar to the app', () => {
     });
   });
 
+  it('changes nothing while the calendar of an event is hidden', async () => {
+    const { phone, activity } = await setUpSyncedActivity();
+    phone.calendar.setState({ calendars: [{ id: 'work' }] });
+
+    await phone.runSync();
+
+    expect(activity.sync_to_calendar).toBe(true);
+    expect(phone.listEvents()).toMatchObject([{ calendarId: 'personal' }]);
+  });
+
   it('puts a moved test drive back', async () => {
     const {
       fakeApi,
@@ -180,103 +171,5 @@ describe('from the calendar to the app', () => {
     await phone.runSync();
 
     expect(phone.listEvents()).toMatchObject([{ startsAt: expectedStart }]);
-  });
-});
-
-describe('one event remains', () => {
-  it('with two devices on one calendar account', async () => {
-    const { fakeApi, phone } = await setUpSyncedActivity();
-    const tablet = await startDevice(fakeApi, { calendar: phone.calendar });
-
-    await tablet.runSync();
-
-    expect(phone.listEvents()).toHaveLength(1);
-  });
-
-  it('when two devices each made one before their calendar account synced', async () => {
-    const { phone, activity } = await setUpSyncedActivity();
-    activity.calendar_event_id = await phone.calendar.createEvent(
-      'personal',
-      buildEventDetails(activity),
-    );
-
-    await phone.runSync();
-
-    expect(phone.listEvents()).toMatchObject([{ id: activity.calendar_event_id }]);
-  });
-
-  it('after a reinstall, and still follows its activity', async () => {
-    const { fakeApi, phone, activity } = await setUpSyncedActivity();
-    const reinstalledPhone = await startDevice(fakeApi, { calendar: phone.calendar });
-    activity.due_at = shiftInstant(activity.due_at, 2);
-
-    await reinstalledPhone.runSync();
-
-    expect(phone.listEvents()).toMatchObject([{ startsAt: activity.due_at }]);
-  });
-
-  it('after signing out and in again', async () => {
-    const { phone, activity } = await setUpSyncedActivity();
-    await phone.appProcess.signOut();
-    await phone.appProcess.signIn();
-
-    await phone.runSync();
-
-    expect(phone.listEvents()).toMatchObject([{ id: activity.calendar_event_id }]);
-  });
-
-  it('in the newly chosen calendar', async () => {
-    const { phone } = await setUpSyncedActivity();
-
-    await phone.appProcess.session.calendarSync.changeSettings({ calendarId: 'work' });
-
-    expect(phone.listEvents()).toMatchObject([{ calendarId: 'work' }]);
-  });
-
-  it("at the activity's time, after any sequence of moves and sign-outs", async () => {
-    const actionNames = fc.array(
-      fc.constantFrom('moveActivity', 'moveEvent', 'runSync', 'signInAgain'),
-      { maxLength: 6 },
-    );
-
-    const property = fc.asyncProperty(actionNames, async (names) => {
-      const { phone, activity } = await setUpSyncedActivity();
-      const actions = {
-        moveActivity: () => Object.assign(activity, { due_at: shiftInstant(activity.due_at, 1) }),
-        moveEvent: () => phone.moveEvent(5),
-        runSync: phone.runSync,
-        signInAgain: () =>
-          phone.appProcess.signOut().then(phone.appProcess.signIn).then(phone.runSync),
-      };
-
-      for (const name of [...names, 'runSync']) await actions[name]();
-
-      expect(phone.listEvents()).toMatchObject([
-        { id: activity.calendar_event_id, startsAt: activity.due_at },
-      ]);
-    });
-
-    await fc.assert(property, { seed: 1, numRuns: 20 });
-  });
-});
-
-describe('a shared device', () => {
-  it("loses the user's events at sign-out", async () => {
-    const { phone } = await setUpSyncedActivity();
-
-    await phone.appProcess.signOut();
-
-    expect(phone.listEvents()).toEqual([]);
-  });
-
-  it("leaves the event to the user's phone when sync is off", async () => {
-    const { fakeApi, phone } = await setUpActivity();
-    const tablet = await startDevice(fakeApi);
-    await tablet.appProcess.session.calendarSync.changeSettings({ isEnabled: false });
-
-    await tablet.runSync();
-    await phone.runSync();
-
-    expect([tablet.listEvents().length, phone.listEvents().length]).toEqual([0, 1]);
   });
 });

@@ -27,8 +27,13 @@ export function createFakeCalendar(storage) {
       return getState().permission;
     },
     listWritableCalendars: async () => getState().calendars,
-    listEvents: async ({ from, to }) =>
-      getState().events.filter(({ startsAt, endsAt }) => startsAt >= from && endsAt <= to),
+    async listEvents({ from, to }) {
+      const { calendars, events } = getState();
+      return events.filter(
+        ({ calendarId, startsAt, endsAt }) =>
+          calendars.some(({ id }) => id === calendarId) && startsAt >= from && endsAt <= to,
+      );
+    },
     async createEvent(calendarId, details) {
       const { events, nextEventNumber } = getState();
       const event = { id: `event-${nextEventNumber}`, calendarId, ...details };

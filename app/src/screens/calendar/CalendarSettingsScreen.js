@@ -56,6 +56,11 @@ const CalendarChoice = ({ settings: { calendars, calendarId }, onChange }) => {
   const { t } = useTranslation();
   const selectedCalendar = calendars.find(({ id }) => id === calendarId) ?? calendars[0];
 
+  // A change recreates every event, so pressing the stored choice does nothing.
+  const handleCalendarPress = ({ id }) => {
+    if (id !== calendarId) onChange({ calendarId: id });
+  };
+
   return (
     <Section title={t('calendar.addEventsTo')}>
       {calendars.length === 0 ? (
@@ -68,7 +73,7 @@ const CalendarChoice = ({ settings: { calendars, calendarId }, onChange }) => {
               title={calendar.title}
               subtitle={calendar.accountName}
               isSelected={calendar === selectedCalendar}
-              onPress={() => onChange({ calendarId: calendar.id })}
+              onPress={() => handleCalendarPress(calendar)}
             />
           ))}
         </RowGroup>

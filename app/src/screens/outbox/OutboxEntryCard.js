@@ -45,8 +45,7 @@ export const OutboxEntryCard = ({ entry, isBlocked }) => {
 
   const handleRetry = async () => {
     await outbox.retryEntry(entry);
-    const isWaiting = outbox.getState().entries.some(({ sequence }) => sequence === entry.sequence);
-    showToast(t(isWaiting ? 'outbox.stillWaiting' : 'outbox.sent'));
+    showToast(t(outbox.hasEntry(entry) ? 'outbox.stillWaiting' : 'outbox.sent'));
   };
 
   const handleEdit = () =>
@@ -66,6 +65,7 @@ export const OutboxEntryCard = ({ entry, isBlocked }) => {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    if (!outbox.hasEntry(entry)) showToast(t('outbox.alreadySent'));
     await outbox.discardEntry(entry);
     calendarSync.syncCalendar();
   };
@@ -92,6 +92,7 @@ export const OutboxEntryCard = ({ entry, isBlocked }) => {
           />
         }
       />
+      {Boolean(entry.changes.note) && <AppText selectable>{entry.changes.note}</AppText>}
       <AppText colour={hasFailed ? 'danger' : 'secondary'}>
         {describeReason(entry, isBlocked)}
       </AppText>

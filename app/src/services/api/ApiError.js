@@ -28,8 +28,16 @@ function getFallbackCode(axiosError) {
   return axiosError.response ? 'service_unavailable' : 'network_error';
 }
 
+// A file download receives even its error as bytes.
+function readErrorBody({ config, headers, data }) {
+  const isEncodedJson =
+    config.responseType === 'arraybuffer' && headers['content-type']?.includes('json');
+  return isEncodedJson ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
 export function convertAxiosError(axiosError) {
-  const { status, data } = axiosError.response ?? {};
+  const status = axiosError.response?.status;
+  const data = axiosError.response && readErrorBody(axiosError.response);
   // An answer with no code is not ours: a proxy's error page, or a Wi-Fi sign-in page.
   if (!data?.code) return new ApiError({ status, code: getFallbackCode(axiosError) });
 

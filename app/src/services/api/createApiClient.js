@@ -1,7 +1,7 @@
 import { create as createAxios } from 'axios';
-import { convertAxiosError } from './ApiError';
+import { ApiError, convertAxiosError } from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** An axios instance whose calls resolve to the response body and reject with an ApiError. */
 export function createApiClient({ config, onError }) {
@@ -11,15 +11,22 @@ export function createApiClient({ config, onError }) {
     headers: { 'x-app-version': config.appVersion },
   });
 
-  api.interceptors.response.use(
-    (response) => response.data,
-    (axiosError) => {
-      const error = convertAxiosError(axiosError);
-      onError(error);
-      // Not enumerable, so that a crash report never includes the request's body or token.
-      Object.defineProperty(error, 'requestConfig', { value: axiosError.config });
-      throw error;
-    },
+  function throwApiError(error, requestConfig) {
+    onError(error);
+    // Not enumerable, so that a crash report never includes the request's body or token.
+    throw Object.defineProperty(error, 'requestConfig', { value: requestConfig });
+  }
+
+  function readBody(response) {
+    // A proxy's maintenance page may have status 200, and must not acknowledge a write.
+    if (response.headers['content-type']?.includes('text/html')) {
+      throwApiError(new ApiError({ code: 'service_unavailable' }), response.config);
+    }
+    return response.data;
+  }
+
+  api.interceptors.response.use(readBody, (axiosError) =>
+    throwApiError(convertAxiosError(axiosError), axiosError.config),
   );
 
   return api;

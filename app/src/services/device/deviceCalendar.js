@@ -38,8 +38,10 @@ async function getWritableCalendars() {
   const calendars = allCalendars.filter((calendar) => calendar.allowsModifications);
 
   if (Platform.OS === 'android') {
+    // Android lists no events for a hidden calendar.
+    const visibleCalendars = calendars.filter((calendar) => calendar.isVisible);
     return calendars.length > 0
-      ? sortBy(calendars, ({ isPrimary }) => !isPrimary)
+      ? sortBy(visibleCalendars, ({ isPrimary }) => !isPrimary)
       : [await createLocalAndroidCalendar()];
   }
   const defaultId = calendars.length > 0 ? getDefaultCalendarSync().id : null;
@@ -49,6 +51,7 @@ async function getWritableCalendars() {
 // ExpoCalendarEvent.get cannot find an event by its id on iOS, so listing keeps each native event.
 const toEvent = (nativeEvent) => ({
   id: nativeEvent.id,
+  calendarId: nativeEvent.calendarId,
   notes: nativeEvent.notes,
   startsAt: new Date(nativeEvent.startDate).toISOString(),
   endsAt: new Date(nativeEvent.endDate).toISOString(),
@@ -70,10 +73,11 @@ export const deviceCalendar = {
     })),
 
   async listEvents({ from, to }) {
-    const calendars = await getWritableCalendars();
-    const eventLists = await Promise.all(
-      calendars.map((calendar) => calendar.listEvents(new Date(from), new Date(to))),
-    );
+    // Parallel calls would share one SimpleDateFormat on Android, which is not thread-safe.
+    const eventLists = [];
+    for (const calendar of await getWritableCalendars()) {
+      eventLists.push(await calendar.listEvents(new Date(from), new Date(to)));
+    }
     return eventLists
       .flat()
       .filter(({ notes, endDate }) => notes && endDate)

@@ -4,15 +4,23 @@ import { createJsonStorage } from './createJsonStorage';
 export function createCredentialStore({ tokenStore, storage }) {
   const secureValues = createJsonStorage(tokenStore, 'session.');
   const plainValues = createJsonStorage(storage, 'session.');
+  const writeTokens = (tokens) => secureValues.writeValue('tokens', tokens);
+  const writeUser = (user) => plainValues.writeValue('user', user);
 
   return {
+    writeTokens,
+    writeUser,
     async readCredentials() {
       const tokens = await secureValues.readValue('tokens');
       const user = await plainValues.readValue('user');
       return tokens && user ? { tokens, user } : null;
     },
-    writeTokens: (tokens) => secureValues.writeValue('tokens', tokens),
-    writeUser: (user) => plainValues.writeValue('user', user),
+    // In this order, an interruption never pairs one user's profile with another's tokens.
+    async writeCredentials({ tokens, user }) {
+      await plainValues.removeValue('user');
+      await writeTokens(tokens);
+      await writeUser(user);
+    },
     async clearCredentials() {
       await plainValues.removeValue('user');
       await secureValues.removeValue('tokens');

@@ -1,38 +1,26 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { MutationCache, QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+import { millisecondsInDay } from 'date-fns/constants';
+import mapValues from 'lodash/mapValues';
+import { createQueryClient } from './createQueryClient';
 
 // Change this when the shape of a persisted response changes. The cache is then fetched afresh.
 const CACHE_VERSION = '1';
-const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
-const STALE_TIME_MS = 15_000;
-const MAX_RETRY_COUNT = 1;
+const MAX_CACHE_AGE_MS = 30 * millisecondsInDay;
+// A refetch requests a list's cached pages one by one, so a long scroll must not outlast a restart.
+const MAX_PERSISTED_PAGE_COUNT = 3;
 
-/** Refetches what is on screen and marks the rest stale, except queries with `meta.ignoresWrites`. */
-export const invalidateAfterWrite = (queryClient) =>
-  queryClient.invalidateQueries({ predicate: (query) => !query.meta?.ignoresWrites });
-
-function createQueryClient() {
-  const queryClient = new QueryClient({
-    mutationCache: new MutationCache({
-      // A refusal often means that the screen was out of date, so it refetches as well.
-      onSettled: () => {
-        invalidateAfterWrite(queryClient);
-      },
-    }),
-    defaultOptions: {
-      queries: {
-        staleTime: STALE_TIME_MS,
-        gcTime: Infinity,
-        refetchOnWindowFocus: (query) => (query.meta?.ignoresWrites ? true : 'always'),
-        retry: (failureCount, error) => error.isTemporary && failureCount < MAX_RETRY_COUNT,
-      },
-      // Offline, a mutation fails at once with a message. Only the outbox queues writes.
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
-  });
-  return queryClient;
-}
+const DEHYDRATE_OPTIONS = {
+  shouldDehydrateQuery: ({ meta, state }) =>
+    Boolean(meta?.isPersisted) &&
+    Date.now() - state.dataUpdatedAt < MAX_CACHE_AGE_MS &&
+    !state.error?.isGone,
+  serializeData: (data) =>
+    data.pages ? mapValues(data, (values) => values.slice(0, MAX_PERSISTED_PAGE_COUNT)) : data,
+};
 
 /** Restores one user's read cache. Only queries with `meta.isPersisted` are stored on the device. */
 export async function openQueryCache({ cacheStorage, crashReporter }, userId) {
@@ -48,20 +36,20 @@ export async function openQueryCache({ cacheStorage, crashReporter }, userId) {
       removeItem: (key) => cacheStorage.removeItem(key),
     },
   });
-
-  const [stopPersisting, restoration] = persistQueryClient({
+  const persistOptions = {
     queryClient,
     persister,
     buster: CACHE_VERSION,
     maxAge: MAX_CACHE_AGE_MS,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) =>
-        Boolean(meta?.isPersisted) &&
-        Date.now() - state.dataUpdatedAt < MAX_CACHE_AGE_MS &&
-        !state.error?.isGone,
-    },
+    dehydrateOptions: DEHYDRATE_OPTIONS,
+  };
+
+  await persistQueryClientRestore(persistOptions).catch(crashReporter.reportError);
+  // The library's own subscription would serialise the whole cache for each keystroke in a draft.
+  const stopPersisting = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    const hasChanged = type === 'updated' || type === 'removed';
+    if (hasChanged && query.meta?.isPersisted) persistQueryClientSave(persistOptions);
   });
-  await restoration.catch(crashReporter.reportError);
 
   async function eraseCache() {
     isOpen = false;

@@ -1,10 +1,12 @@
 import { addDays } from 'date-fns/addDays';
-import omit from 'lodash/omit';
-import { applyCalendarStep } from './applyCalendarStep';
+import difference from 'lodash/difference';
+import orderBy from 'lodash/orderBy';
+import { applyCalendarSteps } from './applyCalendarSteps';
 import { selectOwnEvents } from './calendarEvents';
-import { listUnfetchedEntries, mergeAgendaItems } from './mergeOutbox';
+import { mergeAgendaItems } from './mergeOutbox';
 import { planCalendarSync } from './planCalendarSync';
 
+const LINKS_KEY = 'calendar-links';
 const DEFAULT_SETTINGS = { isEnabled: true, calendarId: null };
 
 // iOS searches at most four years at a time.
@@ -42,23 +44,23 @@ export function createCalendarSync({
 
   const readSettings = async () => (await deviceStorage.readValue('calendar')) ?? DEFAULT_SETTINGS;
 
-  async function applySteps(steps, storedLinks, calendarId) {
-    const context = { calendar, calendarId, outbox, timeZone: user.organisation.time_zone };
-    let links = storedLinks;
-    for (const step of steps) {
-      const link = await applyCalendarStep(step, links[step.itemId], context);
-      links = link ? { ...links, [step.itemId]: link } : omit(links, step.itemId);
-      await userStorage.writeValue('calendar-links', links);
-    }
-  }
+  const applySteps = (steps, links, calendarId) =>
+    applyCalendarSteps(steps, links, {
+      calendar,
+      calendarId,
+      outbox,
+      timeZone: user.organisation.time_zone,
+      writeLinks: (changedLinks) => userStorage.writeValue(LINKS_KEY, changedLinks),
+    });
 
   // Without the server's list, only the items that this device has changed are known to be current.
   async function loadItems() {
-    const requestedAt = Date.now();
-    const fetchedItems = await fetchItems().catch(() => null);
-    const entries = listUnfetchedEntries(outbox.getState(), requestedAt);
+    const previouslySentEntries = outbox.getState().sentEntries;
+    const fetchedItems = await fetchItems();
+    const { entries, sentEntries } = outbox.getState();
+    const unfetchedEntries = [...difference(sentEntries, previouslySentEntries), ...entries];
     return {
-      items: mergeAgendaItems(fetchedItems ?? [], entries),
+      items: mergeAgendaItems(fetchedItems ?? [], unfetchedEntries),
       isComplete: Boolean(fetchedItems),
     };
   }
@@ -74,11 +76,12 @@ export function createCalendarSync({
 
     const { items, isComplete } = await loadItems();
     const range = getSearchRange();
-    const links = (await userStorage.readValue('calendar-links')) ?? {};
+    const links = (await userStorage.readValue(LINKS_KEY)) ?? {};
     const steps = planCalendarSync({
       userId: user.id,
       items: items.filter(({ due_at: dueAt }) => dueAt > range.from && dueAt < range.to),
       events: await calendar.listEvents(range),
+      calendarIds: calendars.map(({ id }) => id),
       links,
       isComplete,
       isFirstSync: !(await userStorage.readValue('has-synced-calendar')),
@@ -91,18 +94,19 @@ export function createCalendarSync({
 
   /** Removes this device's events, and frees their items for whichever device syncs next. */
   async function releaseEvents() {
-    const links = await userStorage.readValue('calendar-links');
+    const links = await userStorage.readValue(LINKS_KEY);
     if (!links || (await calendar.getPermission()) !== 'granted') return;
 
     const ownEvents = selectOwnEvents(await calendar.listEvents(getSearchRange()), user.id);
-    const steps = Object.entries(links).map(([itemId, { item }]) => ({
-      itemId,
+    // Future items go first, in case a sign-out ends before every release is sent.
+    const steps = orderBy(links, 'startsAt', 'desc').map(({ item }) => ({
+      itemId: item.id,
       item,
-      remove: ownEvents.find((event) => event.itemId === itemId),
+      remove: ownEvents.find((event) => event.itemId === item.id),
       itemChanges: { calendar_event_id: null },
     }));
     // The links go first: a link that outlived its event would read as the user deleting it.
-    await userStorage.removeValue('calendar-links');
+    await userStorage.removeValue(LINKS_KEY);
     await applySteps(steps, {});
   }
 

@@ -1,4 +1,5 @@
-import { isFailedEntry } from './outboxEntries';
+import { ApiError } from '../api/ApiError';
+import { correctEntry, isFailedEntry, listLaterEntries } from './outboxEntries';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -9,7 +10,8 @@ const PAUSING_STATUSES = [401, 426];
  * replay is harmless because the device made the record's id.
  */
 export function createOutboxSender({ store, sendEntry, onSent, onProspectErased, onError }) {
-  let activeFlush = Promise.resolve();
+  let lastFlush = Promise.resolve();
+  let isFlushQueued = false;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let retryTimeoutId;
   let isStopped = false;
@@ -25,6 +27,19 @@ export function createOutboxSender({ store, sendEntry, onSent, onProspectErased,
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
+  // The user's next write to the record may already correct it, so the two are retried as one.
+  async function correctOrFailEntry(entry, failure) {
+    const correction = listLaterEntries(entry, store.getState().entries).find(
+      (later) => !later.isAutomatic,
+    );
+    if (correction) {
+      await store.putEntry(correctEntry(entry, correction));
+      await store.removeEntry(correction);
+    } else {
+      await store.putEntry({ ...entry, failure });
+    }
+  }
+
   async function recordRefusal(entry, { status, code, fieldErrors, details }) {
     if (status === 410) {
       await store.removeProspectEntries([entry.prospectId]);
@@ -32,7 +47,7 @@ export function createOutboxSender({ store, sendEntry, onSent, onProspectErased,
     } else if (entry.isAutomatic) {
       await store.removeEntry(entry);
     } else if (store.getState().entries.includes(entry)) {
-      await store.putEntry({ ...entry, failure: { status, code, fieldErrors, details } });
+      await correctOrFailEntry(entry, { status, code, fieldErrors, details });
     }
   }
 
@@ -41,6 +56,7 @@ export function createOutboxSender({ store, sendEntry, onSent, onProspectErased,
     try {
       await sendEntry(entry);
     } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
       if (error.isTemporary) scheduleRetry();
       if (error.isTemporary || PAUSING_STATUSES.includes(error.status) || isStopped) return false;
       await recordRefusal(entry, error);
@@ -52,6 +68,7 @@ export function createOutboxSender({ store, sendEntry, onSent, onProspectErased,
   }
 
   async function deliverEntries() {
+    isFlushQueued = false;
     clearTimeout(retryTimeoutId);
     let hasSettledEntry = false;
     for (let entry = findNextEntry(); entry; entry = findNextEntry()) {
@@ -62,10 +79,18 @@ export function createOutboxSender({ store, sendEntry, onSent, onProspectErased,
     if (hasSettledEntry) onSent();
   }
 
-  /** Resolves when nothing more can be sent for now. Flushes never overlap. */
+  function handleDeviceError(error) {
+    onError(error);
+    scheduleRetry();
+  }
+
+  /** Resolves when nothing more can be sent for now. Calls during a flush share the next one. */
   function flushOutbox() {
-    activeFlush = activeFlush.then(deliverEntries).catch(onError);
-    return activeFlush;
+    if (!isFlushQueued) {
+      isFlushQueued = true;
+      lastFlush = lastFlush.then(deliverEntries).catch(handleDeviceError);
+    }
+    return lastFlush;
   }
 
   function stopSending() {

@@ -3,24 +3,30 @@ import { waitAtMost } from '../../utils/waitAtMost';
 import { ApiError } from '../api/ApiError';
 import { createOutboxSender } from './createOutboxSender';
 import { openOutboxStore } from './openOutboxStore';
-import { correctEntry, isConflictEntry, resolveConflictEntry } from './outboxEntries';
+import {
+  correctEntry,
+  isConflictEntry,
+  listLaterEntries,
+  rebaseEntry,
+  resolveConflictEntry,
+} from './outboxEntries';
 
-const ANSWER_TIMEOUT_MS = 2500;
+const SAVE_FLUSH_TIMEOUT_MS = 2500;
 
 /** One user's durable queue of writes. outboxEntries.js describes a write. */
 export async function openOutbox({ storage, isOnline, ...senderOptions }) {
   const store = await openOutboxStore(storage);
   const { flushOutbox, stopSending } = createOutboxSender({ store, ...senderOptions });
 
-  async function flushBriefly() {
-    if (isOnline()) await waitAtMost(flushOutbox(), ANSWER_TIMEOUT_MS);
+  async function flushWithTimeout(timeoutMs) {
+    if (isOnline()) await waitAtMost(flushOutbox(), timeoutMs);
   }
 
-  function storeWrite(write) {
-    const refusedEntry = store
-      .getState()
-      .entries.find((entry) => entry.failure && entry.recordId === write.recordId);
-    return refusedEntry ? store.putEntry(correctEntry(refusedEntry, write)) : store.addEntry(write);
+  function findLatestUserEntry(recordId) {
+    const { entries, sentEntries } = store.getState();
+    return [...sentEntries, ...entries].findLast(
+      (entry) => entry.recordId === recordId && !entry.isAutomatic,
+    );
   }
 
   async function resendEntry(entry) {
@@ -28,12 +34,27 @@ export async function openOutbox({ storage, isOnline, ...senderOptions }) {
     await flushOutbox();
   }
 
+  function discardCreate({ recordId }) {
+    const isDependant = (entry) => entry.recordId === recordId || entry.prospectId === recordId;
+    return Promise.all(store.getState().entries.filter(isDependant).map(store.removeEntry));
+  }
+
+  async function discardUpdate(entry) {
+    const laterEntries = listLaterEntries(entry, store.getState().entries);
+    await Promise.all(laterEntries.map((later) => store.putEntry(rebaseEntry(later, entry))));
+    await store.removeEntry(entry);
+  }
+
+  const hasEntry = ({ sequence }) =>
+    store.getState().entries.some((entry) => entry.sequence === sequence);
+
   return {
     getState: store.getState,
     subscribe: store.subscribe,
     removeProspectEntries: store.removeProspectEntries,
+    hasEntry,
     flushOutbox,
-    flushBriefly,
+    flushWithTimeout,
     stopSending,
 
     /**
@@ -42,18 +63,18 @@ export async function openOutbox({ storage, isOnline, ...senderOptions }) {
      * values. An edit conflict stays in the outbox, where the user is asked to settle it.
      */
     async saveWrite(write) {
-      if (isEmpty(write.changes)) return { isPending: false };
-      const { sequence, isCorrected } = await storeWrite(write);
-      await flushBriefly();
+      const previousEntry = findLatestUserEntry(write.recordId);
+      if (previousEntry?.failure) await store.putEntry(correctEntry(previousEntry, write));
+      else if (isEmpty(write.changes)) return { isPending: false };
+      else await store.addEntry(write);
+      await flushWithTimeout(SAVE_FLUSH_TIMEOUT_MS);
 
-      const { entries, sentEntries } = store.getState();
-      const entry = [...entries, ...sentEntries].find(
-        (candidate) => candidate.sequence === sequence,
-      );
+      // Only an erasure removes an entry without sending it.
+      const entry = findLatestUserEntry(write.recordId);
       if (!entry) throw new ApiError({ status: 410, code: 'prospect_erased' });
       if (!entry.failure || isConflictEntry(entry)) return { isPending: !entry.sentAt };
 
-      if (!isCorrected) await store.removeEntry(entry);
+      if (!entry.isCorrected) await store.removeEntry(entry);
       throw new ApiError(entry.failure);
     },
 
@@ -67,13 +88,13 @@ export async function openOutbox({ storage, isOnline, ...senderOptions }) {
 
     resolveConflict: (entry, choice) => resendEntry(resolveConflictEntry(entry, choice)),
 
-    /** Discarding a create also discards every write to that record or under it. */
-    async discardEntry(discarded) {
-      const isDiscarded = (entry) =>
-        entry.sequence === discarded.sequence ||
-        (discarded.operation === 'create' &&
-          [entry.recordId, entry.prospectId].includes(discarded.recordId));
-      await Promise.all(store.getState().entries.filter(isDiscarded).map(store.removeEntry));
+    /**
+     * Discarding a create also discards every write to that record or under it. Nothing is
+     * discarded if `entry` was sent while the user was confirming.
+     */
+    async discardEntry(entry) {
+      if (!hasEntry(entry)) return;
+      await (entry.operation === 'create' ? discardCreate(entry) : discardUpdate(entry));
       flushOutbox();
     },
   };

@@ -7,6 +7,7 @@
  * An entry is a stored write. It adds `version`, `sequence`, `savedAt` and, once the server has
  * refused it, `failure`: `{ status, code, fieldErrors, details }`.
  */
+import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
@@ -56,7 +57,19 @@ export const isFailedEntry = (entry, entries) =>
 
 export const isConflictEntry = (entry) => entry.failure?.code === 'edit_conflict';
 
-/** Folds the user's corrected `write` into the refused entry for the same record. */
+/** Lists the entries that write to the record of `entry` after it. */
+export const listLaterEntries = (entry, entries) =>
+  entries.filter((later) => later.recordId === entry.recordId && later.sequence > entry.sequence);
+
+/** Makes `entry` start from the values that `discardedEntry` would have replaced. */
+export const rebaseEntry = (entry, discardedEntry) => ({
+  ...entry,
+  previousValues: mapValues(entry.previousValues, (value, field) =>
+    value === discardedEntry.changes[field] ? discardedEntry.previousValues[field] : value,
+  ),
+});
+
+/** Merges the user's later `write` into the refused entry for the same record. */
 export const correctEntry = (entry, write) => ({
   ...entry,
   changes: { ...entry.changes, ...write.changes },

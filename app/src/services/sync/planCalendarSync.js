@@ -21,6 +21,9 @@ const needsEvent = (item, userId) =>
   getAgendaItemState(item) !== 'cancelled' &&
   !(item.done_at && item.done_at < item.due_at);
 
+const isClaimedElsewhere = (item, link) =>
+  Boolean(item.calendar_event_id) && item.calendar_event_id !== link.eventId;
+
 function planUnlinkedItem(item, markedEvents) {
   const details = buildEventDetails(item);
   if (!item.calendar_event_id) return { write: details, event: markedEvents[0] };
@@ -31,9 +34,10 @@ function planUnlinkedItem(item, markedEvents) {
 }
 
 function planMissingEvent(item, link) {
-  if (item.calendar_event_id && item.calendar_event_id !== link.eventId) return { link: null };
-  if (isTestDrive(item))
+  if (isClaimedElsewhere(item, link)) return { link: null };
+  if (isTestDrive(item)) {
     return isOpenItem(item) ? { write: buildEventDetails(item) } : { link: null };
+  }
   return { link: null, itemChanges: { sync_to_calendar: false, calendar_event_id: null } };
 }
 
@@ -52,8 +56,9 @@ function planLinkedItem(item, link, event, markedEvents) {
   if (!event) return planMissingEvent(item, link);
 
   // Two devices made an event at once, and the server kept the other one's id.
-  const isClaimedElsewhere = item.calendar_event_id && item.calendar_event_id !== link.eventId;
-  if (isClaimedElsewhere && markedEvents.length > 1) return { remove: event, link: null };
+  if (isClaimedElsewhere(item, link) && markedEvents.length > 1) {
+    return { remove: event, link: null };
+  }
 
   const details = buildEventDetails(item);
   const isMovedInApp = !hasSameTimes(details, link);
@@ -73,12 +78,21 @@ function planLinkedItem(item, link, event, markedEvents) {
  * - `link`: the item's new link, or null to drop it.
  * - `itemChanges`: changes to send for `item`.
  *
- * @param links By item id, what this device last wrote: `{ eventId, title, startsAt, endsAt }`.
- * @param events Every event in the device's writable calendars, ours or not.
+ * @param links By item id, what this device last wrote:
+ *   `{ eventId, calendarId, title, startsAt, endsAt, item }`.
+ * @param events Every event in the calendars of `calendarIds`, ours or not.
  * @param isComplete Whether `items` is the server's whole list, so that absence means removal.
  * @param isFirstSync Whether the links may have been lost, as after a reinstall.
  */
-export function planCalendarSync({ userId, items, events, links, isComplete, isFirstSync }) {
+export function planCalendarSync({
+  userId,
+  items,
+  events,
+  calendarIds,
+  links,
+  isComplete,
+  isFirstSync,
+}) {
   const ownEvents = selectOwnEvents(events, userId);
 
   function planItem(itemId, item) {
@@ -86,6 +100,8 @@ export function planCalendarSync({ userId, items, events, links, isComplete, isF
     const markedEvents = ownEvents.filter((event) => event.itemId === itemId);
     // A calendar account's full resync gives its events new ids.
     const event = markedEvents.find(({ id }) => id === link?.eventId) ?? markedEvents[0];
+    // The event of a hidden or signed-out calendar is not listed, but has not been deleted.
+    if (link && !event && !calendarIds.includes(link.calendarId)) return null;
 
     if (item && needsEvent(item, userId)) {
       return link

@@ -1,16 +1,26 @@
-import { hasPermission } from '@showlane/domain/accounts/permissions';
 import { onlineManager } from '@tanstack/react-query';
 import { fetchCalendarItems } from '../api/agendaApi';
 import { sendOutboxEntry } from '../api/outboxApi';
 import { createJsonStorage } from '../storage/createJsonStorage';
-import { invalidateAfterWrite } from '../storage/openQueryCache';
+import { invalidateAfterWrite } from '../storage/createQueryClient';
 import { createCalendarSync } from './createCalendarSync';
 import { openOutbox } from './openOutbox';
-import { purgeProspects } from './purgeProspects';
+import { purgeErasedProspects } from './purgeErasedProspects';
+
+/** Resolves to every item that may have an event, or to null if the server cannot say. */
+async function tryFetchCalendarItems(api) {
+  if (!onlineManager.isOnline()) return null;
+  try {
+    return (await fetchCalendarItems(api)).items;
+  } catch (error) {
+    // A role with no agenda, which the user may have been given since signing in.
+    return error.code === 'forbidden' ? [] : null;
+  }
+}
 
 /** Connects one user's outbox, drafts and calendar sync to the API and the device. */
 export async function startSync({ services, api, queryClient, user }) {
-  const { storage, calendar, crashReporter } = services;
+  const { storage, calendar, fileSharing, crashReporter } = services;
   const userStorage = createJsonStorage(storage, `users.${user.id}.`);
   const drafts = createJsonStorage(storage, `users.${user.id}.drafts.`);
 
@@ -19,14 +29,9 @@ export async function startSync({ services, api, queryClient, user }) {
     isOnline: () => onlineManager.isOnline(),
     sendEntry: (entry) => sendOutboxEntry(api, entry),
     onSent: () => invalidateAfterWrite(queryClient),
-    onProspectErased: (prospectId) => purgeProspects({ outbox, drafts, queryClient }, [prospectId]),
+    onProspectErased: (prospectId) => purgeProspects([prospectId]),
     onError: crashReporter.reportError,
   });
-
-  async function fetchItems() {
-    if (!hasPermission(user, 'writeProspects')) return [];
-    return onlineManager.isOnline() ? (await fetchCalendarItems(api)).items : null;
-  }
 
   const calendarSync = createCalendarSync({
     user,
@@ -34,9 +39,14 @@ export async function startSync({ services, api, queryClient, user }) {
     outbox,
     userStorage,
     deviceStorage: createJsonStorage(storage, 'device.'),
-    fetchItems,
+    fetchItems: () => tryFetchCalendarItems(api),
     onError: crashReporter.reportError,
   });
 
-  return { userStorage, drafts, outbox, calendarSync };
+  function purgeProspects(prospectIds) {
+    const stores = { outbox, drafts, queryClient, fileSharing, calendarSync };
+    return purgeErasedProspects(stores, prospectIds).catch(crashReporter.reportError);
+  }
+
+  return { drafts, outbox, calendarSync, purgeProspects };
 }

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import argon2 from 'argon2';
 import { DEV_PASSWORD } from '../../../dev/accounts.js';
 import { MAX_ATTEMPT_COUNT } from '../../src/modules/auth/attemptLimit.js';
+import { replacePassword } from '../../src/modules/auth/credentialService.js';
+import { NEW_PASSWORD } from '../support/accountFactories.js';
 import { createApiClient } from '../support/createApiClient.js';
 import { createColleague, createUser } from '../support/factories.js';
 import { setUpTestContext } from '../support/setUpTestContext.js';
@@ -62,6 +65,19 @@ describe('POST /auth/sign-in', () => {
 
   it('returns 401 for an inactive user', async () => {
     const user = await createUser(context, { active: false });
+
+    const response = await postSignIn(user.email);
+
+    assert.equal(response.status, 401);
+  });
+
+  it('returns 401 when the password is replaced while it is being verified', async (test) => {
+    const user = await createUser(context);
+    const { verify } = argon2;
+    test.mock.method(argon2, 'verify', async (passwordHash, password) => {
+      await replacePassword(context.database, { userId: user.id, password: NEW_PASSWORD });
+      return verify(passwordHash, password);
+    });
 
     const response = await postSignIn(user.email);
 

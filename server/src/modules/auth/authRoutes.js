@@ -1,7 +1,7 @@
 import { refreshTokenSchema, signInSchema } from '@showlane/domain/accounts/authSchemas';
-import { verifyCredentials } from './credentialService.js';
+import { signIn } from './credentialService.js';
 import { getProfile } from './profileQueries.js';
-import { endSession, rotateRefreshToken, startSession } from './sessionService.js';
+import { endSession, rotateRefreshToken } from './sessionService.js';
 
 export default async function registerAuthRoutes(server, { config, database }) {
   const buildTokens = ({ sessionId, refreshToken }) => ({
@@ -13,8 +13,7 @@ export default async function registerAuthRoutes(server, { config, database }) {
     '/auth/sign-in',
     { config: { isPublic: true }, schema: { body: signInSchema } },
     async (request) => {
-      const userId = await verifyCredentials(database, request.body);
-      const session = await startSession(database, userId);
+      const { userId, ...session } = await signIn(database, request.body);
       return { ...buildTokens(session), user: await getProfile(database, userId, config) };
     },
   );

@@ -2,6 +2,7 @@ import argon2 from 'argon2';
 import once from 'lodash/once.js';
 import { FieldError, UnauthenticatedError } from '../../http/errors.js';
 import { clearAttempts, countAttempt } from './attemptLimit.js';
+import { startSession } from './sessionService.js';
 import { generateToken } from './tokens.js';
 
 export const hashPassword = (password) => argon2.hash(password);
@@ -20,19 +21,36 @@ const findActiveAccount = (database, email) =>
     .where('users.active', '=', true)
     .executeTakeFirst();
 
-/** Returns the id of the active user with these credentials. Answers 401 or 429 otherwise. */
-export async function verifyCredentials(database, { email, password }) {
+// FOR SHARE waits for a password change that has not committed yet.
+const isPasswordUnchanged = async (database, account) =>
+  Boolean(
+    await database
+      .selectFrom('user_passwords')
+      .select('user_id')
+      .where('user_id', '=', account.id)
+      .where('password_hash', '=', account.password_hash)
+      .forShare()
+      .executeTakeFirst(),
+  );
+
+const createCredentialsError = () =>
+  new UnauthenticatedError('invalid_credentials', 'email or password is incorrect');
+
+/** Returns `{ userId, sessionId, refreshToken }` for an active user. Answers 401 or 429 otherwise. */
+export async function signIn(database, { email, password }) {
   const attemptKey = buildSignInAttemptKey(email);
   await countAttempt(database, attemptKey);
 
   const account = await findActiveAccount(database, email);
   const passwordHash = account?.password_hash ?? (await getDummyPasswordHash());
-  if (!(await argon2.verify(passwordHash, password))) {
-    throw new UnauthenticatedError('invalid_credentials', 'email or password is incorrect');
-  }
+  if (!(await argon2.verify(passwordHash, password))) throw createCredentialsError();
+
+  // A password change during the verification ended only the sessions that existed by then.
+  const session = await startSession(database, account.id);
+  if (!(await isPasswordUnchanged(database, account))) throw createCredentialsError();
 
   await clearAttempts(database, attemptKey);
-  return account.id;
+  return { userId: account.id, ...session };
 }
 
 /** Answers 422 on current_password, or 429, unless `password` is that of `userId`. */

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { deleteOldRefreshTokens } from './sessionService.js';
 
 // Refresh tokens are deleted with their session.
 const EXPIRING_TABLES = ['sessions', 'password_links', 'attempt_counters'];
@@ -10,6 +11,7 @@ async function removeExpiredCredentials({ database }) {
       .where('expires_at', '<', sql`now()`)
       .execute();
   }
+  await deleteOldRefreshTokens(database);
 }
 
 export default {

@@ -4,6 +4,9 @@ import { generateToken, hashToken } from './tokens.js';
 
 const SESSION_EXPIRY = sql`now() + interval '60 days'`;
 
+/** Superseded tokens are kept to detect a copied one. This many cover a day of constant use. */
+export const KEPT_GENERATION_COUNT = 100;
+
 async function issueRefreshToken(transaction, session) {
   const refreshToken = generateToken();
   await transaction
@@ -68,3 +71,12 @@ export async function rotateRefreshToken(database, refreshToken) {
     'refresh_token is unknown, expired or superseded',
   );
 }
+
+/** A session in use never expires, and gains a token with every refresh. */
+export const deleteOldRefreshTokens = (database) =>
+  database
+    .deleteFrom('refresh_tokens')
+    .using('sessions')
+    .whereRef('sessions.id', '=', 'refresh_tokens.session_id')
+    .where('refresh_tokens.generation', '<', sql`sessions.generation - ${KEPT_GENERATION_COUNT}`)
+    .execute();

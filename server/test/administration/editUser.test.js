@@ -10,6 +10,8 @@ import {
   getRow,
   updateRow,
 } from '../support/factories.js';
+import { createBooking, createVehicle } from '../support/fleetFactories.js';
+import { closeAsDuplicate, createSalesTeam } from '../support/pipelineFactories.js';
 import { setUpTestContext } from '../support/setUpTestContext.js';
 
 const context = await setUpTestContext();
@@ -110,6 +112,15 @@ describe('deactivating an owner of prospects', () => {
     assert.equal((await getRow(context, 'activities', activity.id)).user_id, successor.id);
   });
 
+  it('hands a booking with no prospect to the successor', async () => {
+    const { owner, successor } = await createOwnerWithProspect();
+    const booking = await createBooking(owner, await createVehicle(context, owner));
+
+    await patchUser(owner, { active: false, successor_id: successor.id });
+
+    assert.equal((await getRow(context, 'bookings', booking.id)).owner_id, successor.id);
+  });
+
   it('leaves closed prospects with their owner', async () => {
     const { owner, successor } = await createOwnerWithProspect();
     const lostProspect = await createProspect(owner);
@@ -148,14 +159,33 @@ describe('moving a user to another dealer', () => {
 
     assert.equal(await getOwnerId(prospect), successor.id);
   });
+
+  it('hides their booking with no prospect from them', async () => {
+    const { colleague } = await createSalesTeam(context);
+    const booking = await createBooking(colleague, await createVehicle(context, colleague));
+
+    await patchUser(colleague, { org_id: (await createDealer(context)).id });
+
+    assert.notEqual((await getRow(context, 'bookings', booking.id)).owner_id, colleague.id);
+  });
+
+  it('hides their closed duplicate from them', async () => {
+    const { colleague, manager, prospect } = await createSalesTeam(context);
+    const duplicate = await createProspect(colleague);
+    await closeAsDuplicate(manager, duplicate, prospect);
+
+    await patchUser(colleague, { org_id: (await createDealer(context)).id });
+
+    assert.equal((await colleague.api.get(`/prospects/${duplicate.id}`)).status, 404);
+  });
 });
 
-describe('hand_over_prospects', () => {
+describe('hand_over_records', () => {
   it('is denied to a salesperson', async () => {
     const { owner, successor } = await createOwnerWithProspect();
 
     const handOver = successor.runTransaction((transaction) =>
-      sql`SELECT hand_over_prospects(${owner.id}, ${successor.id}, true)`.execute(transaction),
+      sql`SELECT hand_over_records(${owner.id}, ${successor.id}, true)`.execute(transaction),
     );
 
     await assert.rejects(handOver, /permission denied/);

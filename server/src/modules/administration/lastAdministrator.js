@@ -1,10 +1,8 @@
-import { sql } from 'kysely';
+import { acquireTransactionLock } from '../../database/acquireTransactionLock.js';
 import { RuleError } from '../../http/errors.js';
 
 /** Serialises changes to users, so that two of them cannot each rely on the other's user. */
-export async function lockUserChanges(transaction) {
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended('user-changes', 0))`.execute(transaction);
-}
+export const lockUserChanges = (transaction) => acquireTransactionLock(transaction, 'user-changes');
 
 /**
  * Tells whether `userId` is the only administrator who can sign in. One who has not accepted

@@ -3,10 +3,14 @@ import isEmpty from 'lodash/isEmpty.js';
 import { createRecordOnce } from '../../database/createRecordOnce.js';
 import { ConflictError, FieldError, RuleError } from '../../http/errors.js';
 import { enqueuePasswordEmail } from '../auth/passwordLinkService.js';
-import { listTeamMembers } from '../team/teamQueries.js';
 import { assertNotLastAdministrator, lockUserChanges } from './lastAdministrator.js';
 import { findOrganisation } from './organisationQueries.js';
-import { countOwnedProspects, handOverProspects } from './successorService.js';
+import {
+  assertSuccessorNamed,
+  countOwnedProspects,
+  handOverRecords,
+  listSuccessors,
+} from './successorService.js';
 import { findUserByEmail, getUser, insertUser, updateUser } from './userQueries.js';
 
 const enqueueInvitation = (transaction, userId) =>
@@ -30,11 +34,10 @@ async function assertUserValid(transaction, { id, org_id: orgId, role, email }) 
 /** Returns a user with their prospect counts and the colleagues who could take those over. */
 export async function getUserDetail(transaction, id) {
   const user = await getUser(transaction, id);
-  const teamMembers = await listTeamMembers(transaction, user.org_id);
   return {
     ...user,
     ...(await countOwnedProspects(transaction, id)),
-    possible_successors: teamMembers.filter((member) => member.id !== id),
+    possible_successors: await listSuccessors(transaction, user),
   };
 }
 
@@ -67,15 +70,13 @@ export async function editUser(transaction, id, { successor_id: successorId, ...
     await assertNotLastAdministrator(transaction, id);
   }
 
-  // An owner sees their prospects wherever they work, so a move leaves the closed ones behind too.
+  // An owner sees their records wherever they work, so a move leaves the closed ones behind too.
   const isMoving = editedUser.org_id !== storedUser.org_id;
   const isDeactivating = storedUser.active && !editedUser.active;
   if (isMoving || isDeactivating) {
-    await handOverProspects(transaction, {
-      user: storedUser,
-      successorId,
-      includeClosed: isMoving,
-    });
+    const handover = { user: storedUser, successorId, includeClosed: isMoving };
+    await assertSuccessorNamed(transaction, handover);
+    await handOverRecords(transaction, handover);
   }
 
   if (!isEmpty(changes)) await updateUser(transaction, id, changes);

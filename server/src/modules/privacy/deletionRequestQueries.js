@@ -61,3 +61,26 @@ export async function countPendingRequests(transaction) {
     .executeTakeFirstOrThrow();
   return count;
 }
+
+export const findSubjectRequest = (transaction, { subject_kind: kind, subject_id: subjectId }) =>
+  transaction
+    .selectFrom('deletion_requests')
+    .select('id')
+    .where('subject_kind', '=', kind)
+    .where('subject_id', '=', subjectId)
+    .executeTakeFirst();
+
+export const insertDeletionRequest = (transaction, values) =>
+  transaction
+    .insertInto('deletion_requests')
+    .values(values)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+/** Returns `{ id, org_id }`, also for a user who has been erased. */
+export const getSubjectUser = (transaction, userId) =>
+  transaction
+    .selectFrom('users')
+    .select(['id', 'org_id'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();

@@ -1,11 +1,15 @@
-import { sql } from 'kysely';
+import { acquireTransactionLock } from '../../database/acquireTransactionLock.js';
 import { assertPermission } from '../../http/assertPermission.js';
 import { FieldError, ForbiddenError } from '../../http/errors.js';
 import { assertNotLastAdministrator } from '../administration/lastAdministrator.js';
-import { countOwnedProspects } from '../administration/successorService.js';
+import { countOwnedProspects, listSuccessors } from '../administration/successorService.js';
 import { getProspect } from '../prospects/prospectQueries.js';
-import { getDeletionRequest } from './deletionRequestQueries.js';
-import { listSuccessors } from './erasureService.js';
+import {
+  findSubjectRequest,
+  getDeletionRequest,
+  getSubjectUser,
+  insertDeletionRequest,
+} from './deletionRequestQueries.js';
 import { listNetworkRelatedRecords } from './relatedRecordQueries.js';
 
 async function assertMayRequestDeletion(transaction, user, input) {
@@ -22,23 +26,10 @@ async function assertMayRequestDeletion(transaction, user, input) {
 
 // A subject has one request at most, so a repeat by anyone returns the stored one.
 async function insertRequestOnce(transaction, user, input) {
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${input.subject_id}, 0))`.execute(
-    transaction,
-  );
-  const storedRequest = await transaction
-    .selectFrom('deletion_requests')
-    .select('id')
-    .where('subject_kind', '=', input.subject_kind)
-    .where('subject_id', '=', input.subject_id)
-    .executeTakeFirst();
-
+  await acquireTransactionLock(transaction, input.subject_id);
+  const storedRequest = await findSubjectRequest(transaction, input);
   const { id } =
-    storedRequest ??
-    (await transaction
-      .insertInto('deletion_requests')
-      .values({ ...input, created_by: user.id })
-      .returning('id')
-      .executeTakeFirstOrThrow());
+    storedRequest ?? (await insertDeletionRequest(transaction, { ...input, created_by: user.id }));
   return { record: await getDeletionRequest(transaction, id), isCreated: !storedRequest };
 }
 
@@ -63,10 +54,11 @@ export async function getDeletionRequestReview(transaction, id) {
   if (request.subject_kind === 'prospect') {
     return { ...request, related_records: await listNetworkRelatedRecords(transaction, id) };
   }
-  const counts = await countOwnedProspects(transaction, request.subject_id);
+  const user = await getSubjectUser(transaction, request.subject_id);
+  const counts = await countOwnedProspects(transaction, user.id);
   return {
     ...request,
     open_prospect_count: counts.open_prospect_count,
-    successors: await listSuccessors(transaction, request.subject_id),
+    successors: await listSuccessors(transaction, user),
   };
 }

@@ -22,22 +22,27 @@ LANGUAGE sql STABLE ROWS 5 SECURITY DEFINER SET search_path = public, pg_temp AS
 $$;
 
 -- Meeting actions and flag notes are free text with no link to the person whom they mention.
--- A phone is matched by its last seven digits, which every way of writing it shares.
+-- A phone is matched by its last seven digits, which every way of writing it shares. A name of one
+-- word is matched in its own case only, so that erasing "Will" leaves "will" alone.
 CREATE FUNCTION redact_mentions(org_id uuid, name text, email text, phone text) RETURNS void
 LANGUAGE plpgsql AS $$
 DECLARE
   punctuation constant text := '([!-/:-@[-`{-~])';
-  pattern text := nullif(concat_ws('|',
-    '(?<!\w)' || regexp_replace(nullif(name, ''), punctuation, '\\\1', 'g') || '(?!\w)',
-    regexp_replace(email, punctuation, '\\\1', 'g'),
+  patterns constant text[] := ARRAY[
+    '(?i)' || regexp_replace(email, punctuation, '\\\1', 'g'),
+    CASE WHEN name LIKE '% %' THEN '(?i)' ELSE '' END
+      || '(?<!\w)' || regexp_replace(nullif(name, ''), punctuation, '\\\1', 'g') || '(?!\w)',
     array_to_string(string_to_array(right(phone, 7), NULL), '[ .-]?')
-  ), '');
-  dealer_ids uuid[] := ARRAY(SELECT list_organisation_descendants(org_id));
+  ];
+  dealer_ids constant uuid[] := ARRAY(SELECT list_organisation_descendants(org_id));
+  pattern text;
 BEGIN
-  UPDATE meeting_actions SET text = regexp_replace(text, pattern, '…', 'gi')
-  WHERE dealer_id = ANY (dealer_ids) AND text ~* pattern;
-  UPDATE improvement_flags SET note = regexp_replace(note, pattern, '…', 'gi')
-  WHERE dealer_id = ANY (dealer_ids) AND note ~* pattern;
+  FOREACH pattern IN ARRAY array_remove(patterns, NULL) LOOP
+    UPDATE meeting_actions SET text = regexp_replace(text, pattern, '…', 'g')
+    WHERE dealer_id = ANY (dealer_ids) AND text ~ pattern;
+    UPDATE improvement_flags SET note = regexp_replace(note, pattern, '…', 'g')
+    WHERE dealer_id = ANY (dealer_ids) AND note ~ pattern;
+  END LOOP;
 END $$;
 
 -- Statuses, dates and amounts stay, and no booking is cancelled, so every figure stays the same.

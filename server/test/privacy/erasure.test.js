@@ -121,6 +121,17 @@ describe('erasing a prospect', () => {
     assert.equal((await getRow(context, 'meeting_actions', action.id)).text, 'Visit … and AA Vans');
   });
 
+  it('leaves an ordinary word alone when it is also their only name', async () => {
+    const { manager, prospect } = await createSalesTeam(context, { name: 'Will' });
+    const meeting = await insertPastMeeting(context, manager);
+    const text = 'Maya will call Will';
+    const action = await insertMeetingAction(context, meeting, manager, { text });
+
+    await eraseProspect(context, manager, prospect);
+
+    assert.equal((await getRow(context, 'meeting_actions', action.id)).text, 'Maya will call …');
+  });
+
   it('cancels their open activities', async () => {
     const { salesperson, prospect } = await createSalesTeam(context);
     const activity = await insertActivity(context, prospect);

@@ -127,6 +127,15 @@ describe('writing news', () => {
     assert.deepEqual([body.title, body.material_url], ['Corrected', 'https://example.com/video']);
   });
 
+  it('does not mark an item as edited for an empty PATCH', async () => {
+    const { manager } = await createRegionStaff();
+    const { id } = await createNewsItem(manager);
+
+    const { body } = await manager.api.patch(`/news/${id}`, {});
+
+    assert.equal(body.edited_at, null);
+  });
+
   it("returns 403 when a manager edits the region's item", async () => {
     const { director, manager } = await createRegionStaff();
     const { id } = await createNewsItem(director);

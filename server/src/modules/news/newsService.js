@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty.js';
 import { createRecordOnce } from '../../database/createRecordOnce.js';
 import { ForbiddenError } from '../../http/errors.js';
 import {
@@ -38,7 +39,9 @@ export async function editNewsItem(transaction, user, id, changes) {
   await assertWritableNewsItem(transaction, user, id);
   if (changes.org_id) await assertWritableAudience(transaction, user, changes.org_id);
 
-  await updateNewsItem(transaction, id, { ...changes, edited_at: new Date() });
+  if (!isEmpty(changes)) {
+    await updateNewsItem(transaction, id, { ...changes, edited_at: new Date() });
+  }
   return getNewsItem(transaction, id);
 }
 

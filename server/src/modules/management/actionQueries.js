@@ -14,8 +14,8 @@ const selectActions = (transaction) =>
 export const selectActionsOpenSince = (transaction, user, date) =>
   selectActions(transaction)
     .where('dealer_id', '=', user.org_id)
-    .where((eb) =>
-      eb('done_at', 'is', null).or('done_at', '>=', getDayBounds(date, user.time_zone).start),
+    .where((builder) =>
+      builder('done_at', 'is', null).or('done_at', '>=', getDayBounds(date, user.time_zone).start),
     );
 
 export const listActionsById = (transaction, ids) =>
@@ -27,3 +27,17 @@ export const getAction = (transaction, id) =>
   selectActions(transaction)
     .where('meeting_actions.id', '=', id)
     .executeTakeFirstOrThrow(() => new NotFoundError('meeting action', id));
+
+/** Skips an action whose id is stored, so that a repeated save adds nothing. */
+export const insertActions = (transaction, actions) =>
+  transaction
+    .insertInto('meeting_actions')
+    .values(actions)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+export const updateAction = (transaction, id, values) =>
+  transaction.updateTable('meeting_actions').set(values).where('id', '=', id).execute();
+
+export const deleteAction = (transaction, id) =>
+  transaction.deleteFrom('meeting_actions').where('id', '=', id).execute();

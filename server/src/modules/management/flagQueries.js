@@ -1,6 +1,8 @@
+import { DEALER_ROLES } from '@showlane/domain/accounts/permissions';
 import { getDayBounds } from '@showlane/domain/common/dates';
 import { idField, instantField } from '@showlane/domain/validation/fields';
 import { z } from '@showlane/domain/validation/zod';
+import { sql } from 'kysely';
 import { fetchPage } from '../../database/fetchPage.js';
 import { NotFoundError } from '../../http/errors.js';
 
@@ -50,9 +52,47 @@ export async function countOpenFlags(transaction) {
 export const listOwnFlagsOpenSince = (transaction, user, date) =>
   selectFlags(transaction)
     // Only a dealer's managers can see a flag against the dealer.
-    .where((eb) => eb('target_user_id', '=', user.id).or('target_org_id', '=', user.org_id))
-    .where((eb) =>
-      eb('state', '=', 'open').or('done_at', '>=', getDayBounds(date, user.time_zone).start),
+    .where((builder) =>
+      builder('target_user_id', '=', user.id).or('target_org_id', '=', user.org_id),
+    )
+    .where((builder) =>
+      builder('state', '=', 'open').or('done_at', '>=', getDayBounds(date, user.time_zone).start),
     )
     .orderBy('flag.created_at', 'desc')
+    .execute();
+
+export const findDealerBelow = (transaction, orgId, dealerId) =>
+  transaction
+    .selectFrom('organisations')
+    .select('id')
+    .where('id', '=', dealerId)
+    .where('level', '=', 'dealer')
+    .where('id', 'in', sql`(SELECT id FROM list_organisation_descendants(${orgId}))`)
+    .executeTakeFirst();
+
+export const findActiveDealerUser = (transaction, userId) =>
+  transaction
+    .selectFrom('users')
+    .select(['id', 'org_id'])
+    .where('id', '=', userId)
+    .where('role', 'in', DEALER_ROLES)
+    .where('active', '=', true)
+    .executeTakeFirst();
+
+export async function insertFlag(transaction, values) {
+  const { id } = await transaction
+    .insertInto('improvement_flags')
+    .values(values)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+/** Leaves a flag that already has `values.state` alone, so that it keeps who completed it. */
+export const updateFlagState = (transaction, id, values) =>
+  transaction
+    .updateTable('improvement_flags')
+    .set(values)
+    .where('id', '=', id)
+    .where('state', '<>', values.state)
     .execute();

@@ -1,60 +1,49 @@
-import { DEALER_ROLES } from '@showlane/domain/accounts/permissions';
 import { canCompleteFlag } from '@showlane/domain/management/canCompleteFlag';
-import { sql } from 'kysely';
 import { createRecordOnce } from '../../database/createRecordOnce.js';
 import { FieldError, ForbiddenError } from '../../http/errors.js';
-import { getFlag } from './flagQueries.js';
+import {
+  findActiveDealerUser,
+  findDealerBelow,
+  getFlag,
+  insertFlag,
+  updateFlagState,
+} from './flagQueries.js';
 
 async function resolveDealerTarget(transaction, director, input) {
-  const dealer = await transaction
-    .selectFrom('organisations')
-    .select('id')
-    .where('id', '=', input.target_org_id)
-    .where('level', '=', 'dealer')
-    .where('id', 'in', sql`(SELECT id FROM list_organisation_descendants(${director.org_id}))`)
-    .executeTakeFirstOrThrow(() => new FieldError({ target_org_id: 'unknown_record' }));
+  const dealer = await findDealerBelow(transaction, director.org_id, input.target_org_id);
+  if (!dealer) throw new FieldError({ target_org_id: 'unknown_record' });
   return { dealer_id: dealer.id, target_org_id: dealer.id };
 }
 
 // Beside a target_user_id, target_org_id only states the dealer at which that user must work.
 async function resolveUserTarget(transaction, input) {
-  const user = await transaction
-    .selectFrom('users')
-    .select(['id', 'org_id'])
-    .where('id', '=', input.target_user_id)
-    .where('role', 'in', DEALER_ROLES)
-    .where('active', '=', true)
-    .executeTakeFirstOrThrow(() => new FieldError({ target_user_id: 'unknown_record' }));
+  const user = await findActiveDealerUser(transaction, input.target_user_id);
+  if (!user) throw new FieldError({ target_user_id: 'unknown_record' });
   if (input.target_org_id && input.target_org_id !== user.org_id) {
     throw new FieldError({ target_user_id: 'not_team_member' });
   }
   return { dealer_id: user.org_id, target_user_id: user.id };
 }
 
-async function insertFlag(transaction, director, input) {
+async function storeNewFlag(transaction, director, input) {
   const target = input.target_user_id
     ? await resolveUserTarget(transaction, input)
     : await resolveDealerTarget(transaction, director, input);
-  const { id } = await transaction
-    .insertInto('improvement_flags')
-    .values({
-      ...target,
-      id: input.id,
-      area: input.area,
-      note: input.note,
-      source_org_id: director.org_id,
-      created_by: director.id,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
+  return insertFlag(transaction, {
+    ...target,
+    id: input.id,
+    area: input.area,
+    note: input.note,
+    source_org_id: director.org_id,
+    created_by: director.id,
+  });
 }
 
 export async function raiseFlag(transaction, user, input) {
   const { id, isCreated } = await createRecordOnce(
     transaction,
     { table: 'improvement_flags', id: input.id, user },
-    () => insertFlag(transaction, user, input),
+    () => storeNewFlag(transaction, user, input),
   );
   return { record: await getFlag(transaction, id), isCreated };
 }
@@ -64,11 +53,10 @@ export async function setFlagState(transaction, user, id, state) {
     throw new ForbiddenError(`User ${user.id} does not own flag ${id}`);
   }
   const isDone = state === 'done';
-  await transaction
-    .updateTable('improvement_flags')
-    .set({ state, done_by: isDone ? user.id : null, done_at: isDone ? new Date() : null })
-    .where('id', '=', id)
-    .where('state', '<>', state)
-    .execute();
+  await updateFlagState(transaction, id, {
+    state,
+    done_by: isDone ? user.id : null,
+    done_at: isDone ? new Date() : null,
+  });
   return getFlag(transaction, id);
 }

@@ -24,9 +24,9 @@ const countRaisedActions = ({ selectFrom }) =>
     .whereRef('meeting_date', '=', 'meeting_notes.date');
 
 export function listMeetings(transaction, page) {
-  const query = selectMeetings(transaction).select((eb) => [
-    countRaisedActions(eb).as('action_count'),
-    countRaisedActions(eb).where('done_at', 'is', null).as('open_action_count'),
+  const query = selectMeetings(transaction).select((builder) => [
+    countRaisedActions(builder).as('action_count'),
+    countRaisedActions(builder).where('done_at', 'is', null).as('open_action_count'),
   ]);
   return fetchPage(query, MEETING_KEYSET, page);
 }
@@ -60,3 +60,15 @@ export async function addTargetNames(transaction, targets) {
   const namesById = new Map(users.map(({ id, name }) => [id, name]));
   return targets.map((target) => ({ ...target, name: namesById.get(target.user_id) ?? null }));
 }
+
+/** Returns `{ id, date }`, or undefined if the dealer already has a meeting on that date. */
+export const insertMeeting = (transaction, values) =>
+  transaction
+    .insertInto('meeting_notes')
+    .values(values)
+    .onConflict((conflict) => conflict.columns(['dealer_id', 'date']).doNothing())
+    .returning(['id', 'date'])
+    .executeTakeFirst();
+
+export const updateMeeting = (transaction, id, values) =>
+  transaction.updateTable('meeting_notes').set(values).where('id', '=', id).execute();

@@ -4,9 +4,16 @@ import sortBy from 'lodash/sortBy.js';
 import { createRecordOnce } from '../../database/createRecordOnce.js';
 import { ConflictError, FieldError, RuleError } from '../../http/errors.js';
 import { listTeamMembers } from '../team/teamQueries.js';
-import { listActionsById, selectActionsOpenSince } from './actionQueries.js';
+import { insertActions, listActionsById, selectActionsOpenSince } from './actionQueries.js';
 import { getDayResults } from './getDayResults.js';
-import { addTargetNames, findMeeting, findPreviousMeeting, getMeeting } from './meetingQueries.js';
+import {
+  addTargetNames,
+  findMeeting,
+  findPreviousMeeting,
+  getMeeting,
+  insertMeeting,
+  updateMeeting,
+} from './meetingQueries.js';
 
 /** Lists the open actions, and those that were completed since the previous meeting. */
 async function listActionsToReview(transaction, user, date) {
@@ -67,42 +74,34 @@ async function assertValidMeeting(transaction, user, date, input) {
 
 async function storeMeetingContent(transaction, user, { id, date }, input) {
   const { results_date: resultsDate, targets, actions = [] } = input;
-  if (actions.length > 0) {
-    await transaction
-      .insertInto('meeting_actions')
-      .values(actions.map((action) => ({ ...action, dealer_id: user.org_id, meeting_date: date })))
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
+  const newActions = actions.map((action) => ({
+    ...action,
+    dealer_id: user.org_id,
+    meeting_date: date,
+  }));
+  if (newActions.length > 0) await insertActions(transaction, newActions);
+
   const reviewedActions = await listActionsToReview(transaction, user, date);
-  await transaction
-    .updateTable('meeting_notes')
-    .set({
-      results_date: resultsDate,
-      targets: targets && JSON.stringify(targets),
-      actions: JSON.stringify(reviewedActions.map((action) => action.id)),
-    })
-    .where('id', '=', id)
-    .execute();
+  await updateMeeting(transaction, id, {
+    results_date: resultsDate,
+    targets: targets && JSON.stringify(targets),
+    actions: JSON.stringify(reviewedActions.map((action) => action.id)),
+  });
 }
 
-async function insertMeeting(transaction, user, input) {
+async function storeNewMeeting(transaction, user, input) {
   const date = input.date ?? getCurrentDate(user.time_zone);
   await assertValidMeeting(transaction, user, date, input);
-  const meeting = await transaction
-    .insertInto('meeting_notes')
-    .values({
-      id: input.id,
-      dealer_id: user.org_id,
-      date,
-      results_date: addDaysToDate(date, -1),
-      created_by: user.id,
-    })
-    .onConflict((conflict) => conflict.columns(['dealer_id', 'date']).doNothing())
-    .returning(['id', 'date'])
-    .executeTakeFirstOrThrow(
-      () => new ConflictError('meeting_exists', `The dealer already has a meeting on ${date}`),
-    );
+  const meeting = await insertMeeting(transaction, {
+    id: input.id,
+    dealer_id: user.org_id,
+    date,
+    results_date: addDaysToDate(date, -1),
+    created_by: user.id,
+  });
+  if (!meeting) {
+    throw new ConflictError('meeting_exists', `The dealer already has a meeting on ${date}`);
+  }
   await storeMeetingContent(transaction, user, meeting, input);
   return meeting.id;
 }
@@ -111,7 +110,7 @@ export async function createMeeting(transaction, user, input) {
   const { id, isCreated } = await createRecordOnce(
     transaction,
     { table: 'meeting_notes', id: input.id, user },
-    () => insertMeeting(transaction, user, input),
+    () => storeNewMeeting(transaction, user, input),
   );
   return { record: await getMeetingDetail(transaction, id), isCreated };
 }

@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -9,6 +9,7 @@ import { SMTPServer } from 'smtp-server';
 export async function startSmtpServer({ onMessage } = {}) {
   const messages = [];
   const rejections = new Map();
+  const arrivals = new EventEmitter();
 
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -22,6 +23,7 @@ export async function startSmtpServer({ onMessage } = {}) {
       const message = await simpleParser(stream);
       messages.push(message);
       onMessage?.(message);
+      arrivals.emit('message');
       callback();
     },
   });
@@ -39,6 +41,9 @@ export async function startSmtpServer({ onMessage } = {}) {
     url: `smtp://127.0.0.1:${listener.address().port}?requireTLS=false`,
     messages,
     rejections,
+    async waitForMessageCount(messageCount, { signal } = {}) {
+      while (messages.length < messageCount) await once(arrivals, 'message', { signal });
+    },
     dropConnections: () => sockets.forEach((socket) => socket.destroy()),
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };

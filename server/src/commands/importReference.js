@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { ConfigError, readConfig } from '../config.js';
-import { assertDatabaseReachable } from '../database/assertDatabaseReachable.js';
+import { assertDatabaseMigrated } from '../database/assertDatabaseMigrated.js';
 import { createDatabase } from '../database/createDatabase.js';
 import { formatImportRun } from '../modules/referenceImport/formatImportRun.js';
 import { runReferenceImport } from '../modules/referenceImport/referenceImportService.js';
@@ -18,7 +18,7 @@ function resolveDirectory(argument, config) {
 await runCommand(async () => {
   const config = readConfig(process.env);
   const directory = resolveDirectory(process.argv[2], config);
-  await assertDatabaseReachable(config.databaseUrl);
+  await assertDatabaseMigrated(config);
 
   const database = createDatabase(config);
   const run = await runReferenceImport(

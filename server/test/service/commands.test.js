@@ -14,7 +14,7 @@ import {
   submitPasswordForm,
 } from '../support/accountFactories.js';
 import { createUser } from '../support/factories.js';
-import { startEntryPoint } from '../support/productionProcess.js';
+import { startEntryPoint, startProductionServer } from '../support/productionProcess.js';
 import { setUpTestContext } from '../support/setUpTestContext.js';
 
 const context = await setUpTestContext();
@@ -28,15 +28,13 @@ const runCreateAdmin = ({ config }, options) =>
 const findLinkPath = (output) => output.match(/\/set-password\/\S+/)[0];
 
 async function startMain(test) {
-  const service = startEntryPoint(['main.js'], { DATABASE_URL: context.config.databaseUrl });
-  test.after(service.terminate);
-  const [url] = await service.waitForOutput(/http:\/\/127\.0\.0\.1:\d+/);
-  await service.waitForOutput(/Service ready/);
-  return { ...service, url };
+  const service = await startProductionServer(context);
+  test.after(() => service.terminate());
+  return service;
 }
 
 const sendSignIn = (service, email) =>
-  fetch(`${service.url}/auth/sign-in?email=${email}`, {
+  fetch(`http://127.0.0.1:${service.port}/auth/sign-in?email=${email}`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify({ email, password: DEV_PASSWORD }),

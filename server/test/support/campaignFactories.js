@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { createDealer, createProspect, createUser, postRecord } from './factories.js';
+import { insertRecipients } from './insertRecipients.js';
 
 export const DEALER_POSTAL_ADDRESS = '14 Northgate Road\nDublin 9';
 
@@ -41,4 +42,11 @@ export const createCampaign = (user, values = {}) =>
 export async function startCampaign(user, values = {}) {
   const { id } = await createCampaign(user, values);
   return postRecord(user, `/campaigns/${id}/send`);
+}
+
+/** Starts an e-mail campaign to `recipientCount` new prospects of a new dealer. */
+export async function startBulkEmailCampaign(context, recipientCount) {
+  const manager = await createCampaignManager(context);
+  await insertRecipients(context, manager, recipientCount);
+  return startCampaign(manager, { channel: 'email' });
 }

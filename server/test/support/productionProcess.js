@@ -6,10 +6,12 @@ import { DEVELOPMENT_ENVIRONMENT } from '../../../dev/environment.js';
 
 const SOURCE_DIRECTORY = path.join(import.meta.dirname, '../../src');
 
+export const generateTokenSecret = () => randomBytes(32).toString('hex');
+
 /** The variables that production requires, and no others. */
 export const buildProductionEnvironment = (variables) => ({
   DATABASE_URL: DEVELOPMENT_ENVIRONMENT.DATABASE_URL,
-  TOKEN_SECRET: randomBytes(32).toString('hex'),
+  TOKEN_SECRET: generateTokenSecret(),
   PUBLIC_URL: 'https://api.showlane.test',
   COUNTRY: 'IE',
   CURRENCY: 'EUR',
@@ -27,8 +29,9 @@ export function startEntryPoint(commandLine, variables) {
     env: buildProductionEnvironment({ PORT: '0', ...variables }),
   });
   let output = '';
-  for (const stream of [child.stdout, child.stderr])
+  for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (chunk) => (output += chunk));
+  }
   const exit = once(child, 'close').then(([exitCode]) => ({ exitCode, output }));
 
   async function waitForOutput(pattern) {
@@ -39,5 +42,26 @@ export function startEntryPoint(commandLine, variables) {
     return output.match(pattern);
   }
 
-  return { exit, waitForOutput, terminate: () => child.kill('SIGTERM') };
+  function terminate(signal = 'SIGTERM') {
+    child.kill(signal);
+    return exit;
+  }
+
+  return { exit, waitForOutput, terminate };
+}
+
+/**
+ * Starts the production server on the database and SMTP server of a test `context`. Resolves, when
+ * it is ready, to what startEntryPoint returns and its loopback `port`.
+ */
+export async function startProductionServer({ config }, variables) {
+  const serverProcess = startEntryPoint(['main.js'], {
+    DATABASE_URL: config.databaseUrl,
+    SMTP_URL: config.smtpUrl,
+    EMAIL_FROM: config.emailFrom,
+    ...variables,
+  });
+  const [, port] = await serverProcess.waitForOutput(/http:\/\/127\.0\.0\.1:(\d+)/);
+  await serverProcess.waitForOutput(/Service ready/);
+  return { ...serverProcess, port: Number(port) };
 }

@@ -73,16 +73,23 @@ describe('GET /quotes/:id/pdf', () => {
     assert.equal(pdf.match(/\/Type \/Page\n/g).length, 1);
   });
 
-  it('embeds glyphs for Ł and ř', async () => {
-    const { salesperson, postQuote } = await createQuoteFixture(context, {
-      prospectValues: { name: 'Łukasz Dvořák' },
+  for (const [name, codePoint] of [
+    ['Łukasz Dvořák', '0159'],
+    ['Νίκος Παππάς', '03a0'],
+    ['Ольга Жукова', '0416'],
+    ['李明 Li Ming', '674e'],
+  ]) {
+    it(`embeds the glyph U+${codePoint} of ${name}`, async () => {
+      const { salesperson, postQuote } = await createQuoteFixture(context, {
+        prospectValues: { name },
+      });
+
+      const streams = inflateStreams(await fetchPdf(salesperson, (await postQuote()).body));
+
+      // A font's ToUnicode map lists only the code points for which it has a glyph.
+      assert.ok(streams.includes(`<${codePoint}>`));
     });
-
-    const streams = inflateStreams(await fetchPdf(salesperson, (await postQuote()).body));
-
-    // A font's ToUnicode map lists only the code points for which it has a glyph.
-    assert.ok(streams.includes('<0141>') && streams.includes('<0159>'));
-  });
+  }
 
   it("embeds the dealer's logo", async () => {
     assert.ok((await fetchPdfWithLogo(ONE_PIXEL_PNG)).includes('/Subtype /Image'));

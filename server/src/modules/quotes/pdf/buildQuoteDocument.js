@@ -1,5 +1,6 @@
 import { buildVehicleSvg, VEHICLE_ASPECT_RATIO } from '@showlane/domain/catalogue/vehicleArtwork';
 import { buildPriceTables } from './buildPriceTables.js';
+import { splitByFont } from './pdfFonts.js';
 import { COLUMN_GAP, CONTENT_WIDTH, PAGE_MARGIN, PAGE_WIDTH, PDF_COLOURS } from './pdfTheme.js';
 
 const BRAND_BAR_HEIGHT = 10;
@@ -20,6 +21,7 @@ function describeValidity({ quote, formatters }) {
   const lastDate = formatters.formatLongDate(quote.valid_until);
   const descriptionByState = {
     valid: { text: `Valid to ${lastDate}`, color: PDF_COLOURS.success },
+    accepted: { text: 'Accepted', color: PDF_COLOURS.success },
     expired: { text: `Expired on ${lastDate}`, color: PDF_COLOURS.danger },
     superseded: { text: `Replaced by ${quote.superseded_by_reference}`, color: PDF_COLOURS.danger },
   };
@@ -54,7 +56,7 @@ const buildParty = (heading, name, details) => ({
   width: (CONTENT_WIDTH - 2 * COLUMN_GAP) / 3,
   stack: [
     { text: heading.toUpperCase(), style: 'overline' },
-    { text: name, style: 'name' },
+    { text: splitByFont(name), style: 'name' },
     ...details.filter(Boolean).map((text) => ({ text, style: 'detail' })),
   ],
 });

@@ -1,18 +1,14 @@
-import { fileURLToPath } from 'node:url';
 import { createFormatters } from '@showlane/domain/common/formatters';
 import pdfmake from 'pdfmake';
 import { buildQuoteDocument } from './buildQuoteDocument.js';
+import { PDF_FONTS } from './pdfFonts.js';
 import { PDF_LAYOUTS } from './pdfTheme.js';
 
-const resolveFontPath = (weight) =>
-  fileURLToPath(import.meta.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`));
+const FONT_PATHS = Object.values(PDF_FONTS).flatMap(Object.values);
 
-// The PDF standard fonts cover only Windows-1252. Inter also has Latin Extended, Greek and Cyrillic.
-const FONT_PATHS = { normal: resolveFontPath('400Regular'), bold: resolveFontPath('600SemiBold') };
-
-pdfmake.setFonts({ Inter: FONT_PATHS });
+pdfmake.setFonts(PDF_FONTS);
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((filePath) => Object.values(FONT_PATHS).includes(filePath));
+pdfmake.setLocalAccessPolicy((filePath) => FONT_PATHS.includes(filePath));
 
 // pdfmake reports the page count only to its header and footer callbacks.
 async function renderDocument(definition) {

@@ -30,6 +30,19 @@ const readCampaign = ({ discount = '5', starts = '2027-01-01', ends = '2027-12-3
     `code,name,discount_pct,starts,ends\nW,Winter,"${discount}","${starts}","${ends}"\n`,
   );
 
+describe('body styles', () => {
+  const readBodyStyle = (text) =>
+    readTable('models', `code,name,base_price,body_style\nL,Lumo,29400,${text}\n`);
+
+  it('reads "Sedan" as saloon', async () => {
+    assert.equal((await readBodyStyle('Sedan')).record.body_style, 'saloon');
+  });
+
+  it('refuses one that has no artwork', async () => {
+    assert.equal((await readBodyStyle('Limousine')).error.code, 'invalid_choice');
+  });
+});
+
 describe('file formats', () => {
   for (const [format, content] of Object.entries({
     'UTF-8 with a byte-order mark': `\uFEFF${MODELS}`,

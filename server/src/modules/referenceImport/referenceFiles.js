@@ -13,6 +13,13 @@ import {
   buildNameParser,
 } from './parsing/textCells.js';
 
+const BODY_STYLE_BY_SYNONYM = {
+  hatch: 'hatchback',
+  sedan: 'saloon',
+  wagon: 'estate',
+  crossover: 'suv',
+};
+
 export const CHOICES_BY_COLUMN = {
   body_style: BODY_STYLES,
   kind: ['trim', 'colour', 'extra'],
@@ -33,7 +40,7 @@ export const REFERENCE_FILES = [
     table: 'models',
     required: { code: buildNameParser, name: buildNameParser, base_price: buildPriceParser },
     optional: {
-      body_style: () => buildChoiceParser(CHOICES_BY_COLUMN.body_style),
+      body_style: () => buildChoiceParser(CHOICES_BY_COLUMN.body_style, BODY_STYLE_BY_SYNONYM),
       fuel_type: buildNameParser,
       power_kw: buildCountParser,
       seat_count: buildCountParser,
@@ -45,7 +52,7 @@ export const REFERENCE_FILES = [
     required: {
       code: buildNameParser,
       model_code: buildNameParser,
-      kind: () => buildChoiceParser(CHOICES_BY_COLUMN.kind),
+      kind: () => buildChoiceParser(CHOICES_BY_COLUMN.kind, { color: 'colour' }),
       name: buildNameParser,
       price: buildPriceParser,
     },

@@ -21,7 +21,10 @@ export const buildCodeListParser = () => (text) => {
   return { value: [...new Set(codes.filter(Boolean))] };
 };
 
-export const buildChoiceParser = (choices) => (text) => {
-  const value = normaliseSearchText(text);
-  return choices.includes(value) ? { value } : { errorCode: 'invalid_choice' };
-};
+export const buildChoiceParser =
+  (choices, choiceBySynonym = {}) =>
+  (text) => {
+    const normalisedText = normaliseSearchText(text);
+    const value = choiceBySynonym[normalisedText] ?? normalisedText;
+    return choices.includes(value) ? { value } : { errorCode: 'invalid_choice' };
+  };

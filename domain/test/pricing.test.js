@@ -124,6 +124,7 @@ describe('getQuoteState', () => {
   for (const [expectedState, quote] of [
     ['valid', { valid_until: DATE }],
     ['expired', { valid_until: '2027-01-07' }],
+    ['accepted', { valid_until: '2027-01-07', is_accepted: true }],
     ['superseded', { valid_until: DATE, superseded_by_id: 'revision' }],
   ]) {
     it(`returns ${expectedState}`, () => {

@@ -33,6 +33,33 @@ describe('GET /quotes/:id', () => {
   }
 });
 
+describe('the state of a quote', () => {
+  async function createWonQuote() {
+    const { salesperson, prospect, postQuote } = await createQuoteFixture(context);
+    const { body: quote } = await postQuote();
+    await salesperson.api.post(`/prospects/${prospect.id}/mark-won`, { quote_id: quote.id });
+    return { salesperson, quote };
+  }
+
+  it('is accepted once the prospect is won with it', async () => {
+    const { salesperson, quote } = await createWonQuote();
+
+    const { body } = await salesperson.api.get(`/quotes/${quote.id}`);
+
+    assert.equal(body.state, 'accepted');
+  });
+
+  it('is valid again once the sale is voided', async () => {
+    const { salesperson, quote } = await createWonQuote();
+    const manager = await createColleague(context, salesperson, { role: 'manager' });
+    await manager.api.post(`/prospects/${quote.prospect_id}/reopen`);
+
+    const { body } = await salesperson.api.get(`/quotes/${quote.id}`);
+
+    assert.equal(body.state, 'valid');
+  });
+});
+
 describe('GET /quotes', () => {
   it("pages through one prospect's quotes, newest first", async () => {
     const { salesperson, prospect, postQuote } = await createQuoteFixture(context);

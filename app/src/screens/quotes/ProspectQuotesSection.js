@@ -17,6 +17,7 @@ import { PricingRow } from './PricingRow';
 import { useValidityBadge } from './useValidityBadge';
 
 const COLLAPSED_QUOTE_COUNT = 3;
+const DETAIL_COLOUR_BY_STATE = { accepted: 'success', expired: 'danger' };
 
 const QuoteRow = ({ quote }) => {
   const navigation = useNavigation();
@@ -25,7 +26,7 @@ const QuoteRow = ({ quote }) => {
     <PricingRow
       pricing={quote}
       detail={joinDetails(quote.reference, label)}
-      detailColour={state === 'expired' ? 'danger' : 'secondary'}
+      detailColour={DETAIL_COLOUR_BY_STATE[state]}
       hasChevron
       onPress={() => navigation.navigate('Quote', { quoteId: quote.id })}
     />

@@ -47,7 +47,7 @@ const QuoteContent = ({ quote, hasStage }) => {
   );
   const summary = (
     <>
-      {state !== 'valid' && (
+      {['expired', 'superseded'].includes(state) && (
         <Notice
           message={t(`quotes.stateNotices.${state}`, { reference: quote.superseded_by_reference })}
         />

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useFormatters } from '../../hooks/useFormatters';
 
-const TONE_BY_STATE = { valid: 'success', expired: 'danger', superseded: 'neutral' };
+const TONE_BY_STATE = {
+  valid: 'success',
+  accepted: 'success',
+  expired: 'danger',
+  superseded: 'neutral',
+};
 
 /** Returns today's `state` of a quote or pricing, and the `label` and `tone` that show it. */
 export function useValidityBadge(quote) {

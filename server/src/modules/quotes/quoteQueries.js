@@ -38,12 +38,22 @@ const addDerivedFields = (quote) => ({
   state: getQuoteState(quote, getCurrentDate(quote.dealer.time_zone)),
 });
 
-/** Selects quotes with their `reference`, and the id and reference of any revision. */
+const selectIsAccepted = ({ exists, selectFrom }) =>
+  exists(
+    selectFrom('sales')
+      .select('sales.id')
+      .whereRef('sales.prospect_id', '=', 'quotes.prospect_id')
+      .whereRef('sales.quote_id', '=', 'quotes.id')
+      .where('sales.voided_at', 'is', null),
+  ).as('is_accepted');
+
+/** Selects quotes with `reference`, `is_accepted`, and the id and reference of any revision. */
 export const selectQuotes = (transaction) =>
   transaction
     .selectFrom('quotes')
     .leftJoin('quotes as revisions', 'revisions.supersedes_id', 'quotes.id')
     .selectAll('quotes')
+    .select(selectIsAccepted)
     .select([
       buildReference('quotes.number').as('reference'),
       'revisions.id as superseded_by_id',

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -8,6 +8,7 @@ import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DIALOG_WIDTH } from '../../constants/layout';
 import { COLOURS, MOTION_DURATION_MS, RADIUS, SPACING } from '../../constants/theme';
+import { useToastsAtTop } from '../../contexts/ToastContext';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../common/AppText';
 import { RoundButton } from '../common/RoundButton';
@@ -15,14 +16,16 @@ import { Column } from './Column';
 import { Row } from './Row';
 import { ScreenBody } from './ScreenBody';
 
+// The newest subscriber gets the event, so subscribing once keeps it with the sheet in front.
 function useHardwareBack(onBack) {
+  const handleBack = useEffectEvent(() => onBack());
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, []);
 }
 
 const SheetOverlay = ({ title, subtitle, onClose, footer, children }) => {
@@ -35,6 +38,7 @@ const SheetOverlay = ({ title, subtitle, onClose, footer, children }) => {
   };
 
   useHardwareBack(onClose);
+  useToastsAtTop();
   useEffect(() => Keyboard.dismiss(), []);
 
   return (

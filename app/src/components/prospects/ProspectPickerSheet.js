@@ -16,22 +16,23 @@ import { EmptyCard } from '../feedback/EmptyCard';
 import { QueryFallback } from '../feedback/QueryFallback';
 import { Sheet } from '../layout/Sheet';
 
-const ProspectSearch = ({ status, onSelect }) => {
+const MIN_CUSTOMER_FACING_SEARCH_LENGTH = 2;
+
+const ProspectMatches = ({ status, searchText, onSelect }) => {
   const { t } = useTranslation();
   const { formatPhone } = useFormatters();
-  const [searchText, setSearchText] = useState('');
   const { query, prospects } = useProspectList({ status, search_text: searchText });
   const namedProspects = prospects?.filter((prospect) => !prospect.erased_at);
 
   return (
     <>
-      <SearchField
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder={t('prospects.searchPlaceholder')}
-      />
       {!prospects && <QueryFallback query={query} />}
-      {namedProspects?.length === 0 && <EmptyCard icon={Users} message={t('prospects.noMatch')} />}
+      {namedProspects?.length === 0 && (
+        <EmptyCard
+          icon={Users}
+          message={t(searchText ? 'prospects.noMatch' : 'prospects.noneToChoose')}
+        />
+      )}
       {namedProspects?.length > 0 && (
         <RowGroup>
           {namedProspects.map((prospect) => (
@@ -57,15 +58,22 @@ const ProspectSearch = ({ status, onSelect }) => {
   );
 };
 
-/** Picks a prospect and closes. A null `status` offers closed ones too. `onCreate` adds a button for a new one. */
+/**
+ * Picks a prospect and closes. A null `status` offers closed ones too. `onCreate` adds a button
+ * for a new one. With `isCustomerFacing`, no one is listed until they are searched for.
+ */
 export const ProspectPickerSheet = ({
   status = 'open',
+  isCustomerFacing = false,
   onSelect,
   onCreate,
   onClose,
   ...sheetProps
 }) => {
   const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const isListHidden =
+    isCustomerFacing && searchText.trim().length < MIN_CUSTOMER_FACING_SEARCH_LENGTH;
 
   const handleSelect = (prospect) => {
     onClose();
@@ -88,7 +96,16 @@ export const ProspectPickerSheet = ({
 
   return (
     <Sheet footer={footer} onClose={onClose} {...sheetProps}>
-      <ProspectSearch status={status} onSelect={handleSelect} />
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('prospects.searchPlaceholder')}
+      />
+      {isListHidden ? (
+        <EmptyCard icon={Users} message={t('prospects.searchToChoose')} />
+      ) : (
+        <ProspectMatches status={status} searchText={searchText} onSelect={handleSelect} />
+      )}
     </Sheet>
   );
 };

@@ -92,6 +92,7 @@ export const QuoteReviewForm = ({ onProspectChange, ...formProps }) => {
       {isPickerOpen && (
         <ProspectPickerSheet
           title={t('quoteReview.pickerTitle')}
+          isCustomerFacing
           onSelect={onProspectChange}
           onCreate={() =>
             navigation.navigate('ProspectForm', {

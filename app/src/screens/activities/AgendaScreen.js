@@ -16,8 +16,8 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFollowUp } from '../../hooks/useFollowUp';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLayout } from '../../hooks/useLayout';
-import { AgendaColumns } from './AgendaColumns';
 import { AgendaDayList } from './AgendaDayList';
+import { AgendaGrid } from './AgendaGrid';
 
 /** Seven days at a time, starting today. */
 export const AgendaScreen = () => {
@@ -31,7 +31,7 @@ export const AgendaScreen = () => {
     addDaysToDate(currentDate, weekOffset * daysInWeek + index),
   );
   const query = useWeekAgenda({ from: dates[0], to: dates.at(-1) });
-  const Week = isWide ? AgendaColumns : AgendaDayList;
+  const Week = isWide ? AgendaGrid : AgendaDayList;
 
   const weekSwitcher = (
     <Row justify="space-between">

@@ -1,0 +1,50 @@
+import { isOpenItem } from '@showlane/domain/activities/agendaItemState';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { IconLabel } from '../../components/common/IconLabel';
+import { Touchable } from '../../components/common/Touchable';
+import { SyncMark } from '../../components/prospects/SyncMark';
+import { TOUCH_TARGET_SIZE } from '../../constants/layout';
+import { ACTIVITY_APPEARANCE } from '../../constants/prospectAppearance';
+import { RADIUS, SPACING, TONES } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getCustomerName } from '../../utils/getCustomerName';
+import { joinDetails } from '../../utils/joinDetails';
+
+const DONE_APPEARANCE = { icon: Check, tone: 'neutral' };
+
+export const AgendaTile = ({ item, onPress }) => {
+  const { t } = useTranslation();
+  const { formatTime, formatDayAndTime } = useFormatters();
+  const { icon, tone } = isOpenItem(item) ? ACTIVITY_APPEARANCE[item.type] : DONE_APPEARANCE;
+  const { text: textColour, fill } = TONES[tone];
+  const name = getCustomerName(item.prospect_name);
+  const type = t(`activityTypes.${item.type}`);
+
+  return (
+    <Touchable
+      aria-label={joinDetails(name, type, formatDayAndTime(item.due_at))}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: fill }]}
+    >
+      <AppText variant="captionStrong" numberOfLines={2}>
+        {name}
+      </AppText>
+      <IconLabel icon={icon} colour={textColour} label={`${formatTime(item.due_at)} ${type}`} />
+      <SyncMark syncState={item.sync_state} />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: {
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.small,
+  },
+});

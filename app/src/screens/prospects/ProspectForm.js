@@ -31,7 +31,13 @@ function buildFormValues(record, formatPhone) {
   return { ...values, phone: values.phone && formatPhone(values.phone) };
 }
 
-export const ProspectForm = ({ prospect, initialValues, onSaved }) => {
+// A key ends in the id of the prospect whose data it holds, so that erasure finds it.
+function getDraftKey(prospect, sourceProspectId) {
+  if (prospect) return `prospect-form.${prospect.id}`;
+  return sourceProspectId ? `prospect-form.from.${sourceProspectId}` : 'prospect-form.new';
+}
+
+export const ProspectForm = ({ prospect, initialValues, sourceProspectId, onSaved }) => {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const showToast = useToast();
@@ -58,10 +64,7 @@ export const ProspectForm = ({ prospect, initialValues, onSaved }) => {
       onSaved(newId);
     },
   });
-  const removeDraft = useFormDraft(
-    form,
-    `prospect-form.${prospect?.id ?? (initialValues?.name ? newId : 'new')}`,
-  );
+  const removeDraft = useFormDraft(form, getDraftKey(prospect, sourceProspectId));
 
   return (
     <FormScreen

@@ -4,12 +4,13 @@ import { useProspect } from '../../hooks/useProspect';
 import { ProspectForm } from './ProspectForm';
 
 /**
- * Edits `prospectId`, or else captures a new prospect from optional `initialValues`. With
- * `returnTo`, saving goes back to that route with the new `prospectId` in its params.
+ * Edits `prospectId`, or else captures a new prospect from optional `initialValues`, which may be
+ * copied from `sourceProspectId`. With `returnTo`, saving goes back to that route with the new
+ * `prospectId` in its params.
  */
 export const ProspectFormScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { prospectId, initialValues, returnTo } = route.params ?? {};
+  const { prospectId, initialValues, sourceProspectId, returnTo } = route.params ?? {};
   const query = useProspect(prospectId);
 
   const handleCreated = (createdId) => {
@@ -17,7 +18,15 @@ export const ProspectFormScreen = ({ navigation, route }) => {
     else navigation.replace('ProspectDetail', { prospectId: createdId });
   };
 
-  if (!prospectId) return <ProspectForm initialValues={initialValues} onSaved={handleCreated} />;
+  if (!prospectId) {
+    return (
+      <ProspectForm
+        initialValues={initialValues}
+        sourceProspectId={sourceProspectId}
+        onSaved={handleCreated}
+      />
+    );
+  }
   return (
     <FormLoader query={query} title={t('prospects.editProspect')}>
       {(prospect) => <ProspectForm prospect={prospect} onSaved={() => navigation.goBack()} />}

@@ -94,7 +94,7 @@ describe('the prospect detail', () => {
     await pressButton('Call');
 
     expect(
-      await screen.findByText('This device can’t make calls. The number is 085 012 3456.'),
+      await screen.findByText('The call wasn’t started. The number is 085 012 3456.'),
     ).toBeOnTheScreen();
   });
 

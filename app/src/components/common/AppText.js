@@ -7,7 +7,11 @@ export const AppText = ({ variant = 'body', colour = 'text', align, style, ...te
   const colours = useColours();
   return (
     <Text
-      style={[TYPE[variant], { color: colours[colour] ?? colour, textAlign: align }, style]}
+      style={[
+        TYPE[variant],
+        { color: colours[colour] ?? colour, textAlign: align, minWidth: 0 },
+        style,
+      ]}
       {...textProps}
     />
   );

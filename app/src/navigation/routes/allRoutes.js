@@ -18,15 +18,16 @@ import { STOCK_ROUTES } from './stockRoutes';
  * - `keepsTabBar`: the bottom tabs stay, for a screen with no action bar.
  * - `isFullWindow`: it covers the rail and list too, for a screen that customers look at.
  * - `menu`: `{ group, icon, tone, titleKey, descriptionKey, permission }`, its entry in More.
+ *   Entries keep this order within their group.
  */
 export const ALL_ROUTES = [
   ...PROSPECT_ROUTES,
   ...QUOTE_ROUTES,
-  ...PIPELINE_ROUTES,
   ...STOCK_ROUTES,
   ...FLEET_ROUTES,
-  ...REPORT_ROUTES,
   ...MANAGEMENT_ROUTES,
+  ...REPORT_ROUTES,
+  ...PIPELINE_ROUTES,
   ...CAMPAIGN_ROUTES,
   ...NEWS_ROUTES,
   ...ADMINISTRATION_ROUTES,

@@ -6,6 +6,7 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../components/common/AppButton';
 import { RoundButton } from '../../components/common/RoundButton';
+import { DashboardSkeleton } from '../../components/feedback/DashboardSkeleton';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
@@ -33,7 +34,7 @@ export const ProspectDetailScreen = ({ navigation, route }) => {
   if (!prospect) {
     return (
       <ScrollScreen title={t('prospects.prospect')}>
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<DashboardSkeleton />} />
       </ScrollScreen>
     );
   }

@@ -17,6 +17,7 @@ export const ProspectSections = ({ query, isEditable, followUp }) => {
   const { isWide } = useLayout();
   const prospect = query.data;
   const timeline = <TimelineSection query={query} isEditable={isEditable} />;
+  const details = <ProspectDetailsSection prospect={prospect} isEditable={isEditable} />;
 
   return (
     <>
@@ -44,9 +45,10 @@ export const ProspectSections = ({ query, isEditable, followUp }) => {
         end={
           <>
             <ProspectQuotesSection prospect={prospect} />
+            {isWide && details}
             <ProspectCarsSection prospect={prospect} />
             {!isWide && timeline}
-            <ProspectDetailsSection prospect={prospect} isEditable={isEditable} />
+            {!isWide && details}
           </>
         }
       />

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../components/common/RoundButton';
+import { DashboardSkeleton } from '../../components/feedback/DashboardSkeleton';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { TwoColumns } from '../../components/layout/TwoColumns';
@@ -54,7 +55,7 @@ export const TodayScreen = () => {
       onRefresh={query.refetch}
     >
       <OutboxNotice />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<DashboardSkeleton />}>
         {(today) => (
           <TwoColumns
             start={

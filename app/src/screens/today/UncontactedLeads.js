@@ -5,10 +5,12 @@ import { Avatar } from '../../components/common/Avatar';
 import { LinkButton } from '../../components/common/LinkButton';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
+import { Section } from '../../components/layout/Section';
 import { SyncMark } from '../../components/prospects/SyncMark';
 import { useCurrentUser } from '../../contexts/AuthContext';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLayout } from '../../hooks/useLayout';
 import { getCustomerName } from '../../utils/getCustomerName';
 import { ContactButton } from './ContactButton';
 
@@ -20,12 +22,13 @@ export const UncontactedLeads = ({ day, followUp }) => {
   const user = useCurrentUser();
   const currentTime = useCurrentTime();
   const { formatElapsedTime } = useFormatters();
+  const { isWide } = useLayout();
   if (day.leads.length === 0) return null;
 
   const listDueItems = (lead) =>
     [...day.overdueActivities, ...day.appointments].filter((item) => item.prospect_id === lead.id);
 
-  return (
+  const rows = (
     <RowGroup>
       {day.leads.slice(0, VISIBLE_LEAD_COUNT).map((lead) => (
         <ListRow
@@ -63,4 +66,7 @@ export const UncontactedLeads = ({ day, followUp }) => {
       )}
     </RowGroup>
   );
+
+  // The heading lines the card up with the next column. A phone has no height to spare for it.
+  return isWide ? <Section title={t('today.newLeads')}>{rows}</Section> : rows;
 };

@@ -43,7 +43,7 @@ export const ComparisonRows = ({ models }) => {
     );
 
   const renderSpecification = (model, { field, isNumeric }) =>
-    model[field] && (
+    Boolean(model[field]) && (
       <>
         {renderValue(describeSpecification(model, field))}
         {isNumeric && (

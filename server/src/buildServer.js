@@ -16,6 +16,9 @@ import { rateLimitPlugin } from './plugins/rateLimitPlugin.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
+// Up to this size, setting up a compression stream costs more than compressing.
+const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
+
 // Importing every module can outlast Fastify's default of 10 seconds on a busy machine.
 const PLUGIN_TIMEOUT_MS = 60_000;
 
@@ -38,7 +41,10 @@ export async function buildServer({ config, database, emailSender, smsSender }) 
     origin: config.corsOrigin ?? false,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   });
-  await server.register(compress, { globalDecompression: false });
+  await server.register(compress, {
+    globalDecompression: false,
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+  });
   await server.register(appVersionPlugin, { config });
   await server.register(authenticationPlugin, { config, database });
   await server.register(rateLimitPlugin, { config });

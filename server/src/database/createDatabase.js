@@ -2,8 +2,12 @@ import { Kysely, PostgresDialect } from 'kysely';
 import noop from 'lodash/noop.js';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
+import { PreparingClient } from './PreparingClient.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
+
+// A connection keeps its prepared statements while idle. Its replacement starts with none.
+const CONNECTION_LIFETIME_SECONDS = 30 * 60;
 
 // A date stays YYYY-MM-DD so that it never passes through a time zone. Counts fit a Number.
 const types = new pg.TypeOverrides();
@@ -13,9 +17,14 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 /** Creates the owner connection pool, which row-level security does not restrict. */
 export function createDatabase({ databaseUrl, databasePoolSize }) {
   const pool = new pg.Pool({
+    Client: PreparingClient,
     connectionString: databaseUrl,
     max: databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: 0,
+    maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
+    // Even for national reports, JIT compilation takes longer than it saves.
+    onConnect: (client) => client.query('SET jit = off'),
     types,
   });
 

@@ -20,6 +20,9 @@ const UNAVAILABLE_SQL_STATE = /^(08...|57P0.|53300)$/;
 // pg reports these conditions with a message and no code.
 const UNAVAILABLE_MESSAGE = /^Connection terminated|trying to connect$|is not queryable$/;
 
+/** True once a migration has changed the columns that a prepared statement returns. */
+export const isStalePreparedStatement = (error) => error.routine === 'RevalidateCachedQuery';
+
 export const isDatabaseUnavailable = (error) =>
   NETWORK_ERROR_CODES.includes(error.code) ||
   UNAVAILABLE_SQL_STATE.test(error.code) ||

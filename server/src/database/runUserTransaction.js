@@ -1,5 +1,16 @@
-import { sql } from 'kysely';
+import { QueryNode, sql } from 'kysely';
 import { UnauthenticatedError } from '../http/errors.js';
+
+// PostgreSQL discards a prepared statement's plan whenever another role runs it. A trailing comment
+// gives each role its own statement text, and so its own plan.
+function createRoleCommentPlugin(user) {
+  const comment = sql.raw(`/* ${user.org_level} ${user.role} */`).toOperationNode();
+  return {
+    transformQuery: ({ node }) =>
+      QueryNode.is(node) ? QueryNode.cloneWithEndModifier(node, comment) : node,
+    transformResult: ({ result }) => result,
+  };
+}
 
 /**
  * Runs `callback(transaction, user)` under the row-level security of the session's user.
@@ -11,6 +22,7 @@ export const runUserTransaction = (database, sessionId, callback) =>
     const { rows } = await sql`SELECT * FROM assume_session_user(${sessionId})`.execute(
       transaction,
     );
-    if (rows.length === 0) throw new UnauthenticatedError('session_ended', 'The session has ended');
-    return callback(transaction, rows[0]);
+    const [user] = rows;
+    if (!user) throw new UnauthenticatedError('session_ended', 'The session has ended');
+    return callback(transaction.withPlugin(createRoleCommentPlugin(user)), user);
   });

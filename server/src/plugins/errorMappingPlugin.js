@@ -1,5 +1,9 @@
 import fastifyPlugin from 'fastify-plugin';
-import { isDatabaseUnavailable, SQL_STATES } from '../database/databaseErrors.js';
+import {
+  isDatabaseUnavailable,
+  isStalePreparedStatement,
+  SQL_STATES,
+} from '../database/databaseErrors.js';
 import { ApiError, ConflictError, FieldError, RuleError } from '../http/errors.js';
 
 function collectFieldErrors({ validation, validationContext }) {
@@ -27,7 +31,7 @@ function toApiError(error) {
   if (error.code === SQL_STATES.uniqueViolation) {
     return new ConflictError('already_exists', `Duplicate value for ${error.constraint}`);
   }
-  if (isDatabaseUnavailable(error)) {
+  if (isDatabaseUnavailable(error) || isStalePreparedStatement(error)) {
     return new ApiError(503, 'service_unavailable', 'The database is unavailable');
   }
   return new ApiError(500, 'internal_error', 'Internal server error');

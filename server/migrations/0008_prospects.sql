@@ -59,11 +59,21 @@ CREATE TABLE prospects (
   CHECK (NOT consent_post OR postal_address IS NOT NULL)
 );
 
-CREATE INDEX ON prospects (owner_id, created_at, id);
-CREATE INDEX ON prospects (dealer_id, created_at, id);
-CREATE INDEX ON prospects (created_at, id);
+-- Index-only scans skip a table's page only if it was vacuumed since its last change. Free space
+-- in a page lets an update that changes no indexed column leave the indexes alone.
+ALTER TABLE prospects SET (
+  autovacuum_vacuum_scale_factor = 0.005, autovacuum_vacuum_insert_scale_factor = 0.005, fillfactor = 90
+);
+
+-- The list indexes, one for each scope. They hold every column that a list filters or counts by.
+CREATE INDEX prospects_owner_list ON prospects (owner_id, created_at, id)
+  INCLUDE (dealer_id, status, source, search_text, duplicate_of_id, closed_at, erased_at);
+CREATE INDEX prospects_dealer_list ON prospects (dealer_id, created_at, id)
+  INCLUDE (status, source, search_text, duplicate_of_id, closed_at, erased_at);
+CREATE INDEX prospects_national_list ON prospects (created_at, id)
+  INCLUDE (dealer_id, status, source, search_text, duplicate_of_id, closed_at, erased_at);
+
 CREATE INDEX ON prospects (owner_id, status) WHERE duplicate_of_id IS NULL;
-CREATE INDEX ON prospects (dealer_id, status) WHERE duplicate_of_id IS NULL;
 CREATE INDEX ON prospects (phone) WHERE phone IS NOT NULL;
 CREATE INDEX ON prospects (email) WHERE email IS NOT NULL;
 

@@ -22,10 +22,14 @@ CREATE TABLE activities (
   CHECK (done_at IS NULL OR cancelled_at IS NULL)
 );
 
+-- As for prospects, frequent vacuuming keeps the reports' scans index-only.
+ALTER TABLE activities SET (
+  autovacuum_vacuum_scale_factor = 0.005, autovacuum_vacuum_insert_scale_factor = 0.005
+);
+
 CREATE INDEX ON activities (prospect_id, due_at);
 CREATE INDEX ON activities (owner_id, due_at, id);
 CREATE INDEX ON activities (owner_id, due_at) WHERE done_at IS NULL AND cancelled_at IS NULL;
-CREATE INDEX ON activities (dealer_id, due_at) WHERE done_at IS NULL AND cancelled_at IS NULL;
 
 CREATE TRIGGER set_updated_at BEFORE UPDATE ON activities
   FOR EACH ROW EXECUTE FUNCTION set_updated_at();

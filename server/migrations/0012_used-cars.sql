@@ -53,7 +53,7 @@ CREATE TABLE used_cars (
   CHECK (status = 'sold' OR buyer_prospect_id IS NULL)
 );
 
-CREATE INDEX ON used_cars (dealer_id, status);
+CREATE INDEX ON used_cars (dealer_id, status) INCLUDE (asking);
 CREATE INDEX ON used_cars (arrived_at, id);
 CREATE INDEX ON used_cars (trade_in_prospect_id) WHERE trade_in_prospect_id IS NOT NULL;
 CREATE INDEX ON used_cars (reserved_prospect_id) WHERE reserved_prospect_id IS NOT NULL;

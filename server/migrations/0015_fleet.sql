@@ -61,6 +61,9 @@ CREATE INDEX ON bookings (vehicle_id, coalesce(returned_at, "end"));
 CREATE INDEX ON bookings (owner_id, start);
 CREATE INDEX ON bookings (dealer_id, start);
 CREATE INDEX ON bookings (start);
+CREATE INDEX ON bookings (owner_id, start) WHERE state IN ('booked', 'out');
+CREATE INDEX ON bookings (dealer_id, start) WHERE state IN ('booked', 'out');
+CREATE INDEX ON bookings (start) WHERE state IN ('booked', 'out');
 CREATE UNIQUE INDEX bookings_single_check_out ON bookings (vehicle_id) WHERE state = 'out';
 
 CALL create_customer_record_policies('bookings');

@@ -60,6 +60,7 @@ CREATE INDEX prospects_open_metrics ON prospects (dealer_id)
   WHERE closed_at IS NULL AND erased_at IS NULL;
 
 CREATE INDEX activities_open_metrics ON activities (dealer_id, prospect_id)
+  INCLUDE (owner_id, type, due_at)
   WHERE done_at IS NULL AND cancelled_at IS NULL;
 
 CREATE INDEX bookings_open_metrics ON bookings (dealer_id, prospect_id)

@@ -8,7 +8,7 @@ const IS_OWNER_INACTIVE = sql`(SELECT NOT active FROM users WHERE id = slots.own
 
 const selectEndedBookings = (transaction, state) =>
   selectBookingsWithVehicle(transaction, sql.table('booking_slots'))
-    .where('slots.state', '=', state)
+    .where('slots.state', '=', sql.lit(state))
     .where('slots.end', '<=', sql`now()`)
     .orderBy('slots.end')
     .limit(MAX_BOOKING_COUNT);

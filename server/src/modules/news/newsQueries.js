@@ -58,9 +58,15 @@ export async function listNewsItems(transaction, { kind, ...pageQuery }) {
   return { ...page, unread_count: await countUnreadNewsItems(transaction) };
 }
 
+// One index lookup for each organisation that addresses the user, whatever other dealers publish.
+const LATEST_IDS = sql`ARRAY(
+  SELECT (SELECT id FROM news_items WHERE org_id = ancestor.id ORDER BY published_at DESC LIMIT 1)
+  FROM list_organisation_ancestors(get_current_org_id()) AS ancestor
+)`;
+
 export const findLatestNewsItem = (transaction) =>
   selectNewsItems(transaction)
-    .where(IS_ADDRESSED_TO_USER)
+    .where('news_items.id', '=', sql`ANY (${LATEST_IDS})`)
     .orderBy('published_at', 'desc')
     .limit(1)
     .executeTakeFirst();

@@ -26,7 +26,7 @@ export const getProspectDetail = async (transaction, user, id) => {
       .select(['channel', 'granted'])
       .execute(),
     quotes: await listProspectQuotes(transaction, id),
-    sale: await findProspectSale(transaction, id),
+    sale: prospect.status === 'won' ? await findProspectSale(transaction, id) : null,
     possible_duplicates: await listPossibleDuplicates(transaction, user, prospect),
     ...(await getProspectCars(transaction, id)),
   };

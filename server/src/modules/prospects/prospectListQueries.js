@@ -52,21 +52,40 @@ async function countProspectsByStatus(transaction, filters) {
   return Object.fromEntries(rows.map((row) => [row.status, row.prospect_count]));
 }
 
-/**
- * Returns a page of prospects, newest first. The first page also has `status_counts`, unless the
- * list spans a region or the nation, where counting would read up to every prospect.
- */
-export async function listProspects(transaction, user, { cursor, limit, ...filters }) {
-  const isWithinDealer = user.org_level === 'dealer' || Boolean(filters.owner_id);
-  let query = applyFilters(selectProspects(transaction).select(selectNextStep), filters);
-  if (hasPermission(user, 'manageProspects')) query = query.select(selectDuplicateMark);
-
+// Reads no column outside the list indexes, so that only the rows of the page are fetched.
+async function fetchIdPage(transaction, { cursor, limit, ...filters }, isWithinDealer) {
+  let query = applyFilters(transaction.selectFrom('prospects'), filters).select([
+    'id',
+    'created_at',
+  ]);
   if (filters.search_text && !isWithinDealer) {
     const candidateIds = await findSearchCandidateIds(transaction, filters.search_text);
     if (candidateIds) query = query.where('prospects.id', '=', sql`ANY (${candidateIds})`);
   }
+  return fetchPage(query, NEWEST_FIRST_KEYSET, { cursor, limit });
+}
 
-  const page = await fetchPage(query, NEWEST_FIRST_KEYSET, { cursor, limit });
-  if (cursor || !isWithinDealer) return page;
-  return { ...page, status_counts: await countProspectsByStatus(transaction, filters) };
+async function listProspectsById(transaction, user, ids) {
+  if (ids.length === 0) return [];
+  return selectProspects(transaction)
+    .select(selectNextStep)
+    .select(hasPermission(user, 'manageProspects') ? selectDuplicateMark : [])
+    .where('prospects.id', '=', sql`ANY (${ids})`)
+    .orderBy('prospects.created_at', 'desc')
+    .orderBy('prospects.id', 'desc')
+    .execute();
+}
+
+/**
+ * Returns a page of prospects, newest first. The first page also has `status_counts`, unless the
+ * list spans a region or the nation, where counting would read up to every prospect.
+ */
+export async function listProspects(transaction, user, listQuery) {
+  const isWithinDealer = user.org_level === 'dealer' || Boolean(listQuery.owner_id);
+  const idPage = await fetchIdPage(transaction, listQuery, isWithinDealer);
+  const ids = idPage.items.map(({ id }) => id);
+  const page = { ...idPage, items: await listProspectsById(transaction, user, ids) };
+
+  if (listQuery.cursor || !isWithinDealer) return page;
+  return { ...page, status_counts: await countProspectsByStatus(transaction, listQuery) };
 }

@@ -1,6 +1,7 @@
 import { hasPermission } from '@showlane/domain/accounts/permissions';
 import { addDaysToDate, getCurrentDate, getDayBounds } from '@showlane/domain/common/dates';
 import { OPEN_STATUSES } from '@showlane/domain/prospects/prospectStatus';
+import { sql } from 'kysely';
 import { listAgenda, selectOwnAgendaItems } from '../agenda/agendaQueries.js';
 
 const MAX_OVERDUE_COUNT = 50;
@@ -12,7 +13,7 @@ const UPCOMING_DAY_COUNT = 6;
 async function listOverdueActivities(transaction, user, currentDate) {
   const rows = await selectOwnAgendaItems(transaction, user)
     .select(({ fn }) => fn.countAll().over().as('total_count'))
-    .where('is_open', '=', true)
+    .where(sql.ref('is_open'))
     .where('type', '<>', 'test_drive')
     .where('due_at', '<', getDayBounds(currentDate, user.time_zone).start)
     .orderBy('due_at', 'desc')
@@ -29,14 +30,15 @@ const listOpenProspects = (transaction, user) =>
   transaction
     .selectFrom('prospects')
     .select(['id', 'name', 'phone', 'email', 'source', 'status', 'created_at', 'last_contacted_at'])
-    .select(({ selectFrom }) =>
-      selectFrom('planned_steps')
-        .select(({ fn }) => fn.min('due_at').as('due_at'))
-        .whereRef('planned_steps.prospect_id', '=', 'prospects.id')
-        .as('next_step_at'),
+    .select(({ eb, selectFrom }) =>
+      eb(
+        'id',
+        'in',
+        selectFrom('planned_steps').select('prospect_id').where('owner_id', '=', user.id),
+      ).as('has_next_step'),
     )
     .where('owner_id', '=', user.id)
-    .where('status', 'in', OPEN_STATUSES)
+    .where('status', 'in', OPEN_STATUSES.map(sql.lit))
     .where('duplicate_of_id', 'is', null)
     .where('erased_at', 'is', null)
     .orderBy('created_at', 'desc')
@@ -55,7 +57,7 @@ export async function getSalesToday(transaction, user) {
   const openProspects = await listOpenProspects(transaction, user);
   const uncontactedLeads = openProspects.filter(({ status }) => status === 'new');
   const prospectsWithoutNextStep = openProspects.filter(
-    (prospect) => prospect.status !== 'new' && !prospect.next_step_at,
+    (prospect) => prospect.status !== 'new' && !prospect.has_next_step,
   );
 
   return {

@@ -124,3 +124,16 @@ test('a quote started from More is saved for a new prospect', async ({ app, back
     { prospect: { name: 'Marco Bellini' } },
   ]);
 });
+
+test('a quote asks who it is for without listing other customers', async ({ app, backend }) => {
+  const { salesperson } = await createQuoteFixture(backend, { modelValues: { name: 'Vela' } });
+  await app.signIn(salesperson);
+  await app.openMenuItem('Configurator');
+  await app.pressButton(/^Vela ·/);
+
+  await saveConfiguredQuote(app);
+
+  const picker = app.getControl('dialog', 'Who is this quote for?');
+  await expect(picker).toContainText('Search for them');
+  await expect(picker).not.toContainText('Priya Raman');
+});

@@ -3,16 +3,12 @@ import noop from 'lodash/noop.js';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 import { PreparingClient } from './PreparingClient.js';
+import { typeParsers } from './typeParsers.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
 // A connection keeps its prepared statements while idle. Its replacement starts with none.
 const CONNECTION_LIFETIME_SECONDS = 30 * 60;
-
-// A date stays YYYY-MM-DD so that it never passes through a time zone. Counts fit a Number.
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.DATE, String);
-types.setTypeParser(pg.types.builtins.INT8, Number);
 
 /** Creates the owner connection pool, which row-level security does not restrict. */
 export function createDatabase({ databaseUrl, databasePoolSize }) {
@@ -25,7 +21,7 @@ export function createDatabase({ databaseUrl, databasePoolSize }) {
     maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
     // Even for national reports, JIT compilation takes longer than it saves.
     onConnect: (client) => client.query('SET jit = off'),
-    types,
+    types: typeParsers,
   });
 
   // A lost connection fails its own query and is replaced. Unheard, its event would end the process.

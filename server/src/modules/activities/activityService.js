@@ -1,6 +1,6 @@
 import { advanceStatus } from '@showlane/domain/prospects/prospectStatus';
 import { addHours } from 'date-fns/addHours';
-import { createRecordOnce } from '../../database/createRecordOnce.js';
+import { isRepeatedCreate } from '../../database/createRecordOnce.js';
 import { assertNoEditConflict } from '../../http/assertNoEditConflict.js';
 import { FieldError, RuleError } from '../../http/errors.js';
 import { updateProspect } from '../prospects/prospectQueries.js';
@@ -39,18 +39,16 @@ async function addActivity(transaction, user, prospect, input) {
     created_by: user.id,
   });
   if (activity.done_at) await refreshProspectContact(transaction, prospect);
-  return activity.id;
+  return activity;
 }
 
 /** A planned activity is for the prospect's owner. A completed one is credited to `user`. */
 export async function createActivity(transaction, user, input) {
   const prospect = await lockWritableProspect(transaction, input.prospect_id);
-  const { id, isCreated } = await createRecordOnce(
-    transaction,
-    { table: 'activities', id: input.id, user },
-    () => addActivity(transaction, user, prospect, input),
-  );
-  return { record: await getActivity(transaction, id), isCreated };
+  if (await isRepeatedCreate(transaction, { table: 'activities', id: input.id, user })) {
+    return { record: await getActivity(transaction, input.id), isCreated: false };
+  }
+  return { record: await addActivity(transaction, user, prospect, input), isCreated: true };
 }
 
 export async function editActivity(transaction, user, id, { previous_values, ...changes }) {

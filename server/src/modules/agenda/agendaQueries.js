@@ -33,13 +33,12 @@ export const selectOwnAgendaItems = (transaction, user) =>
     .where('agenda_items.owner_id', '=', user.id)
     .where('agenda_items.user_id', '=', user.id);
 
-export const listAgenda = (transaction, user, { from, to }) =>
+export const selectAgenda = (transaction, user, { from, to }) =>
   selectOwnAgendaItems(transaction, user)
     .where('due_at', '>=', getDayBounds(from, user.time_zone).start)
     .where('due_at', '<', getDayBounds(to, user.time_zone).end)
     .where('state', '<>', 'cancelled')
-    .orderBy('due_at')
-    .execute();
+    .orderBy('due_at');
 
 /** Lists every item that may have an event in `user`'s calendar. */
 export const listCalendarItems = (transaction, user) =>
@@ -50,10 +49,9 @@ export const listCalendarItems = (transaction, user) =>
     .where('prospects.erased_at', 'is', null)
     .execute();
 
-export const listProspectAgendaItems = (transaction, prospectId) =>
-  transaction
-    .selectFrom('agenda_items')
+/** Selects the items of the enclosing query's `prospects` row. */
+export const selectProspectAgendaItems = ({ selectFrom }) =>
+  selectFrom('agenda_items')
     .select(AGENDA_ITEM_COLUMNS)
-    .where('prospect_id', '=', prospectId)
-    .orderBy('due_at')
-    .execute();
+    .whereRef('agenda_items.prospect_id', '=', 'prospects.id')
+    .orderBy('due_at');

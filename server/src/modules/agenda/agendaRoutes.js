@@ -1,5 +1,5 @@
 import { agendaQuerySchema } from '@showlane/domain/activities/activitySchemas';
-import { listAgenda, listCalendarItems } from './agendaQueries.js';
+import { listCalendarItems, selectAgenda } from './agendaQueries.js';
 
 // Neither list is paged: a device removes the calendar event of any item that is not listed.
 export default async function registerAgendaRoutes(server) {
@@ -8,7 +8,7 @@ export default async function registerAgendaRoutes(server) {
     { config: { permission: 'writeProspects' }, schema: { querystring: agendaQuerySchema } },
     (request) =>
       request.runUserTransaction(async (transaction, user) => ({
-        items: await listAgenda(transaction, user, request.query),
+        items: await selectAgenda(transaction, user, request.query).execute(),
         next_cursor: null,
       })),
   );

@@ -1,5 +1,6 @@
 import { hasPermission } from '@showlane/domain/accounts/permissions';
 import { sql } from 'kysely';
+import { fetchLists } from '../../database/fetchLists.js';
 import { selectBookingsWithVehicle } from './bookingQueries.js';
 
 const MAX_BOOKING_COUNT = 20;
@@ -20,10 +21,10 @@ const selectEndedBookings = (transaction, state) =>
 export async function getFleetToday(transaction, user) {
   if (!hasPermission(user, 'writeBookings')) return {};
 
-  return {
-    overdue_bookings: await selectEndedBookings(transaction, 'out').execute(),
-    missed_bookings: await selectEndedBookings(transaction, 'booked')
-      .where(({ eb, or }) => or([eb('slots.owner_id', '=', user.id), IS_OWNER_INACTIVE]))
-      .execute(),
-  };
+  return fetchLists(transaction, {
+    overdue_bookings: selectEndedBookings(transaction, 'out'),
+    missed_bookings: selectEndedBookings(transaction, 'booked').where(({ eb, or }) =>
+      or([eb('slots.owner_id', '=', user.id), IS_OWNER_INACTIVE]),
+    ),
+  });
 }

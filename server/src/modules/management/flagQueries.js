@@ -48,8 +48,8 @@ export async function countOpenFlags(transaction) {
   return count;
 }
 
-/** Lists the flags that `user` owns and that are open, or were completed on or after `date`. */
-export const listOwnFlagsOpenSince = (transaction, user, date) =>
+/** Selects the flags that `user` owns and that are open, or were completed on or after `date`. */
+export const selectOwnFlagsOpenSince = (transaction, user, date) =>
   selectFlags(transaction)
     // Only a dealer's managers can see a flag against the dealer.
     .where((builder) =>
@@ -58,8 +58,7 @@ export const listOwnFlagsOpenSince = (transaction, user, date) =>
     .where((builder) =>
       builder('state', '=', 'open').or('done_at', '>=', getDayBounds(date, user.time_zone).start),
     )
-    .orderBy('flag.created_at', 'desc')
-    .execute();
+    .orderBy('flag.created_at', 'desc');
 
 export const findDealerBelow = (transaction, orgId, dealerId) =>
   transaction

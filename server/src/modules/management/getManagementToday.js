@@ -1,7 +1,8 @@
 import { hasPermission } from '@showlane/domain/accounts/permissions';
 import { getCurrentDate } from '@showlane/domain/common/dates';
+import { fetchLists } from '../../database/fetchLists.js';
 import { selectActionsOpenSince } from './actionQueries.js';
-import { countOpenFlags, listFlags, listOwnFlagsOpenSince } from './flagQueries.js';
+import { countOpenFlags, listFlags, selectOwnFlagsOpenSince } from './flagQueries.js';
 import { findMeeting } from './meetingQueries.js';
 import { listTeamDay } from './teamDayQueries.js';
 
@@ -13,12 +14,15 @@ const getDirectorToday = async (transaction) => ({
 });
 
 // A task stays for the rest of the day on which it is completed, so that this can be undone.
-const getOwnTasks = async (transaction, user, date) => ({
-  meeting_actions: await selectActionsOpenSince(transaction, user, date)
-    .where('owner_id', '=', user.id)
-    .execute(),
-  flags: await listOwnFlagsOpenSince(transaction, user, date),
-});
+const getOwnTasks = (transaction, user, date) =>
+  fetchLists(transaction, {
+    meeting_actions: selectActionsOpenSince(transaction, user, date).where(
+      'owner_id',
+      '=',
+      user.id,
+    ),
+    flags: selectOwnFlagsOpenSince(transaction, user, date),
+  });
 
 export async function getManagementToday(transaction, user) {
   if (hasPermission(user, 'raiseFlags')) return getDirectorToday(transaction);

@@ -1,4 +1,6 @@
 import { getDayBounds } from '@showlane/domain/common/dates';
+import { sql } from 'kysely';
+import { fetchLists } from '../../database/fetchLists.js';
 import { NotFoundError } from '../../http/errors.js';
 import { listTeamMembers } from '../team/teamQueries.js';
 import { getSalesToday } from '../today/getSalesToday.js';
@@ -19,26 +21,25 @@ export async function listTeamDay(transaction, manager, date) {
     transaction
       .selectFrom(table)
       .select(({ fn }) => ['owner_id as id', fn.countAll().as(countName)])
-      .where('owner_id', 'in', memberIds)
+      .where('owner_id', '=', sql`ANY (${memberIds})`)
       .groupBy('owner_id');
 
   const { start, end } = getDayBounds(date, manager.time_zone);
-  const appointments = await countByOwner('agenda_items', 'appointment_count')
-    .select(({ fn }) => fn.countAll().filterWhere('state', '=', 'done').as('done_count'))
-    .whereRef('user_id', '=', 'owner_id')
-    .where('due_at', '>=', start)
-    .where('due_at', '<', end)
-    .where('state', '<>', 'cancelled')
-    .execute();
-  const overdue = await countByOwner('planned_steps', 'overdue_count')
-    .where('type', '<>', 'test_drive')
-    .where('due_at', '<', start)
-    .execute();
-  const uncontacted = await countByOwner('prospects', 'uncontacted_count')
-    .where('status', '=', 'new')
-    .where('duplicate_of_id', 'is', null)
-    .where('erased_at', 'is', null)
-    .execute();
+  const { appointments, overdue, uncontacted } = await fetchLists(transaction, {
+    appointments: countByOwner('agenda_items', 'appointment_count')
+      .select(({ fn }) => fn.countAll().filterWhere('state', '=', 'done').as('done_count'))
+      .whereRef('user_id', '=', 'owner_id')
+      .where('due_at', '>=', start)
+      .where('due_at', '<', end)
+      .where('state', '<>', 'cancelled'),
+    overdue: countByOwner('planned_steps', 'overdue_count')
+      .where('type', '<>', 'test_drive')
+      .where('due_at', '<', start),
+    uncontacted: countByOwner('prospects', 'uncontacted_count')
+      .where('status', '=', 'new')
+      .where('duplicate_of_id', 'is', null)
+      .where('erased_at', 'is', null),
+  });
 
   const counts = [...appointments, ...overdue, ...uncontacted];
   return team

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { NotFoundError } from '../../http/errors.js';
 
 const PROSPECT_COLUMNS = [
@@ -26,25 +27,19 @@ const PROSPECT_COLUMNS = [
   'prospects.updated_at',
 ];
 
+const LINKED_NAME_COLUMNS = [
+  sql`(SELECT name FROM users WHERE id = prospects.owner_id)`.as('owner_name'),
+  sql`(SELECT name FROM models WHERE id = prospects.model_interest_id)`.as('model_interest_name'),
+  sql`(SELECT company FROM fleet_customers WHERE id = prospects.fleet_customer_id)`.as(
+    'fleet_customer_company',
+  ),
+];
+
+const RESPONSE_COLUMNS = [...PROSPECT_COLUMNS, ...LINKED_NAME_COLUMNS];
+
 /** Selects prospects as the API returns them. */
 export const selectProspects = (transaction) =>
-  transaction
-    .selectFrom('prospects')
-    .select(PROSPECT_COLUMNS)
-    .select(({ selectFrom }) => [
-      selectFrom('users')
-        .select('name')
-        .whereRef('users.id', '=', 'prospects.owner_id')
-        .as('owner_name'),
-      selectFrom('models')
-        .select('name')
-        .whereRef('models.id', '=', 'prospects.model_interest_id')
-        .as('model_interest_name'),
-      selectFrom('fleet_customers')
-        .select('company')
-        .whereRef('fleet_customers.id', '=', 'prospects.fleet_customer_id')
-        .as('fleet_customer_company'),
-    ]);
+  transaction.selectFrom('prospects').select(RESPONSE_COLUMNS);
 
 export const getProspect = (transaction, id) =>
   selectProspects(transaction)
@@ -57,14 +52,12 @@ export const lockProspect = (transaction, id) =>
     .forUpdate()
     .executeTakeFirstOrThrow(() => new NotFoundError('prospect', id));
 
-export async function insertProspect(transaction, values) {
-  const { id } = await transaction
+export const insertProspect = (transaction, values) =>
+  transaction
     .insertInto('prospects')
     .values(values)
-    .returning('id')
+    .returning(RESPONSE_COLUMNS)
     .executeTakeFirstOrThrow();
-  return id;
-}
 
 export async function updateProspect(transaction, id, values) {
   await transaction.updateTable('prospects').set(values).where('id', '=', id).execute();

@@ -2,7 +2,7 @@ import { findConsentErrors } from '@showlane/domain/prospects/consent';
 import { deriveProspectColumns } from '@showlane/domain/prospects/deriveProspectColumns';
 import { advanceStatus, isOpenStatus } from '@showlane/domain/prospects/prospectStatus';
 import isEmpty from 'lodash/isEmpty.js';
-import { createRecordOnce } from '../../database/createRecordOnce.js';
+import { isRepeatedCreate } from '../../database/createRecordOnce.js';
 import { assertNoEditConflict } from '../../http/assertNoEditConflict.js';
 import { assertPermission } from '../../http/assertPermission.js';
 import { ApiError, FieldError, RuleError } from '../../http/errors.js';
@@ -40,22 +40,20 @@ async function resolveOwnerId(transaction, user, ownerId = user.id) {
 }
 
 export async function createProspect(transaction, user, input) {
-  const { id, isCreated } = await createRecordOnce(
-    transaction,
-    { table: 'prospects', id: input.id, user },
-    async () => {
-      const ownerId = await resolveOwnerId(transaction, user, input.owner_id);
-      return insertProspect(transaction, {
-        ...input,
-        dealer_id: user.org_id,
-        owner_id: ownerId,
-        first_owner_id: ownerId,
-        created_by: user.id,
-        ...deriveProspectColumns(input),
-      });
-    },
-  );
-  return { record: await getProspect(transaction, id), isCreated };
+  if (await isRepeatedCreate(transaction, { table: 'prospects', id: input.id, user })) {
+    return { record: await getProspect(transaction, input.id), isCreated: false };
+  }
+
+  const ownerId = await resolveOwnerId(transaction, user, input.owner_id);
+  const prospect = await insertProspect(transaction, {
+    ...input,
+    dealer_id: user.org_id,
+    owner_id: ownerId,
+    first_owner_id: ownerId,
+    created_by: user.id,
+    ...deriveProspectColumns(input),
+  });
+  return { record: prospect, isCreated: true };
 }
 
 export async function editProspect(transaction, id, { previous_values, ...changes }) {

@@ -2,7 +2,8 @@ import { hasPermission } from '@showlane/domain/accounts/permissions';
 import { addDaysToDate, getCurrentDate, getDayBounds } from '@showlane/domain/common/dates';
 import { OPEN_STATUSES } from '@showlane/domain/prospects/prospectStatus';
 import { sql } from 'kysely';
-import { listAgenda, selectOwnAgendaItems } from '../agenda/agendaQueries.js';
+import { fetchLists } from '../../database/fetchLists.js';
+import { selectAgenda, selectOwnAgendaItems } from '../agenda/agendaQueries.js';
 
 const MAX_OVERDUE_COUNT = 50;
 const MAX_PROSPECT_COUNT = 20;
@@ -10,23 +11,16 @@ const MAX_PROSPECT_COUNT = 20;
 // The coming days are included, so that a cached Today is still right after days offline.
 const UPCOMING_DAY_COUNT = 6;
 
-async function listOverdueActivities(transaction, user, currentDate) {
-  const rows = await selectOwnAgendaItems(transaction, user)
+const selectOverdueActivities = (transaction, user, currentDate) =>
+  selectOwnAgendaItems(transaction, user)
     .select(({ fn }) => fn.countAll().over().as('total_count'))
     .where(sql.ref('is_open'))
     .where('type', '<>', 'test_drive')
     .where('due_at', '<', getDayBounds(currentDate, user.time_zone).start)
     .orderBy('due_at', 'desc')
-    .limit(MAX_OVERDUE_COUNT)
-    .execute();
+    .limit(MAX_OVERDUE_COUNT);
 
-  return {
-    items: rows.map(({ total_count, ...item }) => item),
-    omittedCount: (rows[0]?.total_count ?? 0) - rows.length,
-  };
-}
-
-const listOpenProspects = (transaction, user) =>
+const selectOpenProspects = (transaction, user) =>
   transaction
     .selectFrom('prospects')
     .select(['id', 'name', 'phone', 'email', 'source', 'status', 'created_at', 'last_contacted_at'])
@@ -41,20 +35,20 @@ const listOpenProspects = (transaction, user) =>
     .where('status', 'in', OPEN_STATUSES.map(sql.lit))
     .where('duplicate_of_id', 'is', null)
     .where('erased_at', 'is', null)
-    .orderBy('created_at', 'desc')
-    .execute();
+    .orderBy('created_at', 'desc');
 
 export async function getSalesToday(transaction, user) {
   if (!hasPermission(user, 'writeProspects')) return {};
 
   const currentDate = getCurrentDate(user.time_zone);
-  const overdue = await listOverdueActivities(transaction, user, currentDate);
-  const upcomingItems = await listAgenda(transaction, user, {
-    from: currentDate,
-    to: addDaysToDate(currentDate, UPCOMING_DAY_COUNT),
+  const upcomingPeriod = { from: currentDate, to: addDaysToDate(currentDate, UPCOMING_DAY_COUNT) };
+  const { overdueRows, upcomingItems, openProspects } = await fetchLists(transaction, {
+    overdueRows: selectOverdueActivities(transaction, user, currentDate),
+    upcomingItems: selectAgenda(transaction, user, upcomingPeriod),
+    openProspects: selectOpenProspects(transaction, user),
   });
 
-  const openProspects = await listOpenProspects(transaction, user);
+  const overdueItems = overdueRows.map(({ total_count, ...item }) => item);
   const uncontactedLeads = openProspects.filter(({ status }) => status === 'new');
   const prospectsWithoutNextStep = openProspects.filter(
     (prospect) => prospect.status !== 'new' && !prospect.has_next_step,
@@ -62,8 +56,8 @@ export async function getSalesToday(transaction, user) {
 
   return {
     open_count: openProspects.length,
-    agenda_items: [...overdue.items, ...upcomingItems],
-    omitted_overdue_count: overdue.omittedCount,
+    agenda_items: [...overdueItems, ...upcomingItems],
+    omitted_overdue_count: (overdueRows[0]?.total_count ?? 0) - overdueRows.length,
     uncontacted_leads: uncontactedLeads.slice(0, MAX_PROSPECT_COUNT),
     uncontacted_count: uncontactedLeads.length,
     prospects_without_next_step: prospectsWithoutNextStep.slice(0, MAX_PROSPECT_COUNT),

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { parseAmount } from '../src/common/money.js';
 import { formatPhone, parsePhone } from '../src/common/phone.js';
-import { dateField, nameField } from '../src/validation/fields.js';
+import { amountField, dateField, instantField, nameField } from '../src/validation/fields.js';
 
 describe('parsePhone', () => {
   const SPELLINGS = [
@@ -58,6 +58,32 @@ describe('parseAmount', () => {
       assert.deepEqual(parseAmount(text), { errorCode: 'invalid_amount' });
     });
   }
+});
+
+describe('amountField', () => {
+  for (const amount of [0.07, 1.1, 19950.35, 1416362.29, 99999999.99]) {
+    it(`accepts the number ${amount}`, () => {
+      assert.equal(amountField.parse(amount), amount.toFixed(2));
+    });
+  }
+
+  it('refuses a number with three decimals', () => {
+    assert.equal(amountField.safeParse(199.995).error.issues[0].message, 'invalid_amount');
+  });
+
+  it('refuses text that is longer than any amount', () => {
+    assert.equal(amountField.safeParse(`${'0'.repeat(100)}1`).success, false);
+  });
+});
+
+describe('instantField', () => {
+  it('refuses an instant whose offset takes it out of the accepted years', () => {
+    assert.equal(instantField.safeParse('1990-01-01T00:00:00+01:00').success, false);
+  });
+
+  it('refuses text that is no instant', () => {
+    assert.equal(instantField.safeParse('soon').success, false);
+  });
 });
 
 describe('nameField', () => {

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 const MAX_AMOUNT = '99999999.99';
-const CURRENCY_SIGN = /^[€£$]\s*|\s*[€£$]$/g;
+const CURRENCY_SIGN = /^[€£$]|[€£$]$/g;
 
 // A decimal part has one or two digits, so a separator before three digits groups thousands.
 const AMOUNT_PATTERN =
@@ -18,7 +18,7 @@ export const sumAmounts = (amounts) =>
  * sign. Returns `{ amount }` as a decimal string, or `{ errorCode }`.
  */
 export function parseAmount(text) {
-  const numberText = text.trim().replace(CURRENCY_SIGN, '');
+  const numberText = text.trim().replace(CURRENCY_SIGN, '').trim();
   if (!numberText) return { errorCode: 'required' };
 
   const parts = AMOUNT_PATTERN.exec(numberText)?.groups;

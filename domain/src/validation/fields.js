@@ -7,11 +7,13 @@ export const MAX_NOTE_LENGTH = 2000;
 export const MAX_PAGE_SIZE = 100;
 const DEFAULT_PAGE_SIZE = 25;
 const MAX_ADDRESS_LENGTH = 300;
+const MAX_AMOUNT_LENGTH = 40;
 const MAX_CURSOR_LENGTH = 1000;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_PHONE_LENGTH = 40;
 const MIN_YEAR = 1990;
 const MAX_YEAR = 2100;
+const CENT = 0.01;
 
 // PostgreSQL stores neither NUL nor an unpaired surrogate. With the u flag, a pair does not match.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
@@ -71,11 +73,17 @@ export const dateField = z.iso.date().refine(isPlausibleYear);
 /** An ISO 8601 instant with any offset, output in UTC with milliseconds. */
 export const instantField = z.iso
   .datetime({ offset: true })
-  .refine(isPlausibleYear)
-  .transform((text) => new Date(text).toISOString());
+  .transform((text) => new Date(text).toISOString())
+  .refine(isPlausibleYear);
+
+// As text, the number 199.995 would read as 199,995 with a thousands separator.
+const amountInputField = z.union([
+  z.string().max(MAX_AMOUNT_LENGTH, 'invalid_amount'),
+  z.number().multipleOf(CENT, 'invalid_amount'),
+]);
 
 /** An amount as typed, output as a decimal string with two decimals. */
-export const amountField = z.union([z.string(), z.number()]).transform((input, context) => {
+export const amountField = amountInputField.transform((input, context) => {
   const { amount, errorCode } = parseAmount(String(input));
   if (errorCode) context.addIssue({ code: 'custom', message: errorCode });
   return amount;

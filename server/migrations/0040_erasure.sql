@@ -21,7 +21,7 @@ LANGUAGE sql STABLE ROWS 5 SECURITY DEFINER SET search_path = public, pg_temp AS
     AND related.duplicate_of_id IS DISTINCT FROM subject.id
 $$;
 
--- Meeting actions and flag notes are free text with no link to the person whom they mention.
+-- Meeting actions, flag notes and other prospects' activity notes can mention a person in free text.
 -- A phone is matched by its last seven digits, which every way of writing it shares. A name of one
 -- word is matched in its own case only, so that erasing "Will" leaves "will" alone.
 CREATE FUNCTION redact_mentions(org_id uuid, name text, email text, phone text) RETURNS void
@@ -42,6 +42,11 @@ BEGIN
     WHERE dealer_id = ANY (dealer_ids) AND text ~ pattern;
     UPDATE improvement_flags SET note = regexp_replace(note, pattern, '…', 'g')
     WHERE dealer_id = ANY (dealer_ids) AND note ~ pattern;
+    -- A note under a prospect with the same name, phone or e-mail is about that prospect.
+    UPDATE activities SET note = regexp_replace(note, pattern, '…', 'g')
+    FROM prospects
+    WHERE prospects.id = activities.prospect_id AND prospects.dealer_id = org_id AND note ~ pattern
+      AND concat_ws(' ', prospects.name, prospects.email, prospects.phone) !~ pattern;
   END LOOP;
 END $$;
 

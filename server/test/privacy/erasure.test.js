@@ -46,6 +46,7 @@ async function createProspectWithHistory(manager, details) {
   await closeAsDuplicate(manager, await createRecipient(manager, details), prospect);
   const note = `Reach ${details.name} on ${details.phone} or ${details.email}`;
   await insertActivity(context, prospect, { note });
+  await insertActivity(context, await createProspect(manager), { note });
   await createMentions(manager, note);
 
   const vehicle = await createVehicle(context, manager);
@@ -108,6 +109,16 @@ describe('erasing a prospect', () => {
     await eraseProspect(context, salesperson, prospect);
 
     assert.equal((await getRow(context, 'prospects', relative.id)).name, 'Dev');
+  });
+
+  it('leaves the notes of a namesake alone', async () => {
+    const { salesperson, prospect } = await createSalesTeam(context);
+    const namesake = await createProspect(salesperson, { name: prospect.name });
+    const activity = await insertActivity(context, namesake, { note: `${namesake.name} called` });
+
+    await eraseProspect(context, salesperson, prospect);
+
+    assert.equal((await getRow(context, 'activities', activity.id)).note, activity.note);
   });
 
   it('treats pattern characters in their name as plain text', async () => {

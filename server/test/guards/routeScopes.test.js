@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
 import { hasPermission } from '@showlane/domain/accounts/permissions';
+import partition from 'lodash/partition.js';
 import { createApiClient } from '../support/createApiClient.js';
 import { listRoutes } from '../support/listRoutes.js';
 import { setUpTestContext } from '../support/setUpTestContext.js';
@@ -9,7 +10,7 @@ import { callEveryRoute } from './support/callEveryRoute.js';
 import { listRowsContaining } from './support/tableQueries.js';
 
 const context = await setUpTestContext({ REQUESTS_PER_MINUTE: '100000' });
-const routes = await listRoutes();
+const [publicRoutes, routes] = partition(await listRoutes(), 'config.isPublic');
 
 const listIds = (records) => Object.values(records).map(({ id }) => id);
 
@@ -19,6 +20,9 @@ const describeCalls = (calls) =>
 // An error message may repeat an id that the caller sent.
 const revealsText = ({ request, status, text }, hiddenText) =>
   text.includes(hiddenText) && !(status >= 400 && JSON.stringify(request).includes(hiddenText));
+
+const filterLeaks = (calls, hiddenTexts) =>
+  calls.filter((call) => hiddenTexts.some((text) => revealsText(call, text)));
 
 for (const [title, createCaller] of Object.entries(CALLER_FACTORIES)) {
   describe(`every route, called on a salesperson’s records by ${title}`, () => {
@@ -43,9 +47,7 @@ for (const [title, createCaller] of Object.entries(CALLER_FACTORIES)) {
     it('reveals no id or text of a hidden record', () => {
       const hiddenTexts = [...listIds(caller.hiddenRecords), ...(caller.hiddenTexts ?? [])];
 
-      const leaks = calls.filter((call) => hiddenTexts.some((text) => revealsText(call, text)));
-
-      assert.deepEqual(describeCalls(leaks), []);
+      assert.deepEqual(describeCalls(filterLeaks(calls, hiddenTexts)), []);
     });
 
     it('adds, changes and removes no row that refers to them', () => {
@@ -64,10 +66,7 @@ for (const [title, createCaller] of Object.entries(CALLER_FACTORIES)) {
 
     it('answers 403 when the role lacks the route’s permission', () => {
       const unexpectedCalls = calls
-        .filter(
-          ({ route: { config } }) =>
-            !config.isPublic && !hasPermission(caller.user, config.permission),
-        )
+        .filter(({ route: { config } }) => !hasPermission(caller.user, config.permission))
         .filter(({ status }) => status !== 403);
 
       assert.deepEqual(describeCalls(unexpectedCalls), []);
@@ -79,15 +78,24 @@ for (const [title, createCaller] of Object.entries(CALLER_FACTORIES)) {
   });
 }
 
-it('answers 401 without an access token on every route that is not public', async () => {
-  const { allRecords } = await createTarget(context);
+describe('with no access token', () => {
+  const api = createApiClient(context.server);
 
-  const calls = await callEveryRoute(
-    routes.filter(({ config }) => !config.isPublic),
-    { api: createApiClient(context.server), ownRecords: allRecords, foreignRecords: {} },
-  );
+  it('answers 401 on every route that is not public', async () => {
+    const { allRecords } = await createTarget(context);
 
-  assert.deepEqual(describeCalls(calls.filter(({ status }) => status !== 401)), []);
+    const calls = await callEveryRoute(routes, { api, ownRecords: allRecords });
+
+    assert.deepEqual(describeCalls(calls.filter(({ status }) => status !== 401)), []);
+  });
+
+  it('reveals no id or text of a dealer’s records on a public route', async () => {
+    const { allRecords, records, texts } = await createTarget(context);
+
+    const calls = await callEveryRoute(publicRoutes, { api, ownRecords: allRecords });
+
+    assert.deepEqual(describeCalls(filterLeaks(calls, [...listIds(records), ...texts])), []);
+  });
 });
 
 it('shows the dealer’s manager every id and text that the leak checks search for', async () => {
@@ -95,7 +103,7 @@ it('shows the dealer’s manager every id and text that the leak checks search f
 
   const calls = await callEveryRoute(
     routes.filter(({ method }) => method === 'GET'),
-    { api: records.manager.api, ownRecords: allRecords, foreignRecords: {} },
+    { api: records.manager.api, ownRecords: allRecords },
   );
 
   const missingTexts = [...listIds(records), ...texts].filter(

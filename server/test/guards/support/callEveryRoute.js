@@ -38,7 +38,7 @@ function listRouteRequests(route, ownExamples, mixedExampleSets) {
  * at a time, as in the caller's own prospect with a foreign quote.
  * Returns `{ route, request, status, text }` for each.
  */
-export async function callEveryRoute(routes, { api, ownRecords, foreignRecords }) {
+export async function callEveryRoute(routes, { api, ownRecords, foreignRecords = {} }) {
   const replacements = Object.entries(foreignRecords).map(([name, record]) => ({ [name]: record }));
   const ownExamples = buildExamples(ownRecords);
   const mixedExampleSets = [foreignRecords, ...replacements].map((replacement) =>

@@ -156,3 +156,14 @@ test('cancelling an activity removes its calendar event', async ({ app, backend,
   await expect(app.getText('Call cancelled')).toBeVisible();
   await expect.poll(() => listCalendarEvents(page)).toEqual([]);
 });
+
+test("Today lists tomorrow's activity as coming up", async ({ app, backend }) => {
+  const { salesperson } = await setUpProspect(backend);
+  await app.signIn(salesperson);
+
+  await addActivity(app);
+  await app.pressButton('Back');
+  await app.openTab('Today');
+
+  await expect(app.getText('Coming up tomorrow')).toBeVisible();
+});

@@ -35,9 +35,14 @@ function summariseAgenda(today, itemsByDate, currentDate) {
     .flatMap(([date, items]) => (date < currentDate ? items : []))
     .filter((item) => isOpenItem(item) && !isTestDrive(item))
     .reverse();
+  const nextDate = Object.keys(itemsByDate).find(
+    (date) => date > currentDate && itemsByDate[date].some(isOpenItem),
+  );
+  const listOpenItems = (date) => (itemsByDate[date] ?? []).filter(isOpenItem);
 
   return {
-    appointments: (itemsByDate[currentDate] ?? []).filter(isOpenItem),
+    appointments: listOpenItems(currentDate),
+    nextDayAppointments: listOpenItems(nextDate),
     overdueActivities,
     overdueCount: overdueActivities.length + today.omitted_overdue_count,
   };

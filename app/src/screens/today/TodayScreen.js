@@ -18,6 +18,7 @@ import { NewsTodaySection } from '../news/NewsTodaySection';
 import { OutboxNotice } from '../outbox/OutboxNotice';
 import { StockTodaySection } from '../stock/StockTodaySection';
 import { AppointmentsSection } from './AppointmentsSection';
+import { NextDaySection } from './NextDaySection';
 import { NoNextStepSection } from './NoNextStepSection';
 import { OverdueSection } from './OverdueSection';
 import { TodayTiles } from './TodayTiles';
@@ -30,6 +31,8 @@ export const TodayScreen = () => {
   const followUp = useFollowUp();
   const { query, day } = useSalesDay();
   const team = query.data?.team ?? [];
+  const hasTeam = team.length > 0;
+  const isSelling = !hasTeam || day.openCount > 0 || day.appointments.length > 0;
 
   const actions = (
     <>
@@ -51,7 +54,7 @@ export const TodayScreen = () => {
     <ScrollScreen
       {...greeting}
       actions={actions}
-      hero={team.length > 0 ? <TeamTodayTiles team={team} /> : <TodayTiles day={day} />}
+      hero={hasTeam ? <TeamTodayTiles team={team} /> : <TodayTiles day={day} />}
       onRefresh={query.refetch}
     >
       <OutboxNotice />
@@ -61,17 +64,19 @@ export const TodayScreen = () => {
             start={
               <>
                 <TeamTodaySection today={today} />
+                {hasTeam && <TasksTodaySection today={today} />}
                 <UncontactedLeads day={day} followUp={followUp} />
                 <StockTodaySection today={today} />
-                <AppointmentsSection day={day} followUp={followUp} />
+                {isSelling && <AppointmentsSection day={day} followUp={followUp} />}
                 <OverdueSection day={day} followUp={followUp} />
               </>
             }
             end={
               <>
                 <FleetTodaySection today={today} />
-                <TasksTodaySection today={today} />
-                <NoNextStepSection day={day} followUp={followUp} />
+                {!hasTeam && <TasksTodaySection today={today} />}
+                {isSelling && <NoNextStepSection day={day} followUp={followUp} />}
+                <NextDaySection day={day} followUp={followUp} />
                 <NewsTodaySection today={today} />
               </>
             }

@@ -1,5 +1,6 @@
 import { createUser } from '../../server/test/support/factories.js';
 import { expect, test } from '../support/fixtures.js';
+import { saveScreenshotFromText, saveScreenshotWithText } from '../support/screenshotSteps.js';
 
 const SALESPERSON = { email: 'sales@showlane.test' };
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz';
@@ -19,6 +20,7 @@ test('the prospect list and detail', async ({ app }) => {
 
   await app.openProspect('Priya Raman');
   await app.saveScreenshot('prospects-detail');
+  await saveScreenshotFromText(app, 'Timeline', 'prospects-detail-timeline');
 
   await app.pressButton('Add activity');
   await app.chooseOption('Visit');
@@ -50,6 +52,40 @@ test('capturing a first prospect', async ({ app, backend }) => {
   await app.pressButton('Save prospect');
   await expect(app.getText('Timeline')).toBeVisible();
   await app.saveScreenshot('prospects-detail-long-text-pending');
+});
+
+test('a duplicate warning and a fleet customer', async ({ app }) => {
+  await app.signIn(SALESPERSON);
+  await app.pressButton('New prospect');
+  await app.fillField('Name', 'Marco Bellini');
+  await app.fillField('Phone', '085 012 3457');
+  await app.chooseOption('Lumo');
+  await saveScreenshotWithText(app, /^Same number as/, 'prospects-form-duplicate');
+
+  await app.chooseOption('Fleet');
+  await app.pressButton(/^Fleet customer/);
+  await app.saveScreenshot('prospects-form-fleet-customer');
+});
+
+test('finding a prospect from Today and editing an activity', async ({ app }) => {
+  await app.signIn(SALESPERSON);
+  await app.pressButton('Find a prospect');
+  await app.fillField('Name, phone or e-mail', 'whit');
+  await expect(app.getControl('button', /^Priya Raman/)).toBeHidden();
+  await app.saveScreenshot('prospects-search');
+
+  await app.pressButton(/^Tom Whitaker/);
+  await app.pressButton(/Bringing his trade-in/);
+  await app.saveScreenshot('activity-form-edit');
+});
+
+test("a manager's prospect list and filters", async ({ app }) => {
+  await app.signIn({ email: 'manager@showlane.test' });
+  await app.openTab('Prospects');
+  await app.saveScreenshot('prospects-list-manager');
+
+  await app.pressButton('Filters');
+  await app.saveScreenshot('prospects-filters-manager');
 });
 
 test('the prospect list while it loads', async ({ app }) => {

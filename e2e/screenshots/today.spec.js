@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures.js';
+import { saveQueryStates } from '../support/screenshotSteps.js';
 
 const SALESPERSON = { email: 'sales@showlane.test' };
 
@@ -34,6 +35,18 @@ test('Today at a new dealer', async ({ app }) => {
 
   await app.pressButton(/^Overdue/);
   await app.saveScreenshot('today-overdue-empty');
+});
+
+test('another week in each state', async ({ app }) => {
+  await app.signIn({ email: 'empty@showlane.test' });
+  await app.pressButton('Week');
+  await app.saveScreenshot('today-week-empty');
+
+  await saveQueryStates(app, {
+    name: 'today-week',
+    requestPath: '/agenda',
+    openScreen: () => app.pressButton('Next week'),
+  });
 });
 
 test('Today while it loads', async ({ app }) => {

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -22,3 +23,5 @@ export const ACTIVITY_APPEARANCE = {
   meeting: { icon: Users, tone: 'info' },
   test_drive: { icon: KeyRound, tone: 'violet' },
 };
+
+export const DONE_APPEARANCE = { icon: Check, tone: 'neutral' };

@@ -1,9 +1,8 @@
 import { getAgendaItemState } from '@showlane/domain/activities/agendaItemState';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ACTIVITY_APPEARANCE } from '../../constants/prospectAppearance';
+import { ACTIVITY_APPEARANCE, DONE_APPEARANCE } from '../../constants/prospectAppearance';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLayout } from '../../hooks/useLayout';
 import { AppIcon } from '../common/AppIcon';
@@ -14,7 +13,6 @@ import { Row } from '../layout/Row';
 import { SyncMark } from '../prospects/SyncMark';
 
 const ICON_MIN_PANE_WIDTH = 360;
-const DONE_APPEARANCE = { icon: Check, tone: 'neutral' };
 
 /** An activity or test drive with its time. `timeCaption` goes under the time. */
 export const AgendaRow = ({ item, timeCaption, isLate = false, ...rowProps }) => {

@@ -7,9 +7,12 @@ import { joinDetails } from '../../utils/joinDetails';
 import { ProspectActions } from '../pipeline/ProspectActions';
 import { StatusProgress } from './StatusProgress';
 
+const MAX_TITLE_LENGTH = 32;
+
 export const ProspectHero = ({ prospect, hasName }) => {
   const { t } = useTranslation();
   const { formatPhone } = useFormatters();
+  const name = getCustomerName(prospect.name);
   const summary = joinDetails(
     prospect.phone && formatPhone(prospect.phone),
     t(`prospectSources.${prospect.source}`),
@@ -21,8 +24,8 @@ export const ProspectHero = ({ prospect, hasName }) => {
     <>
       {hasName && (
         <View>
-          <AppText role="heading" variant="title">
-            {getCustomerName(prospect.name)}
+          <AppText role="heading" variant={name.length > MAX_TITLE_LENGTH ? 'section' : 'title'}>
+            {name}
           </AppText>
           <AppText colour="secondary">{summary}</AppText>
         </View>

@@ -8,7 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { LinkButton } from '../../components/common/LinkButton';
 import { RoundButton } from '../../components/common/RoundButton';
+import { DashboardSkeleton } from '../../components/feedback/DashboardSkeleton';
 import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
 import { Row } from '../../components/layout/Row';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useWeekAgenda } from '../../hooks/useAgenda';
@@ -32,6 +34,10 @@ export const AgendaScreen = () => {
   );
   const query = useWeekAgenda({ from: dates[0], to: dates.at(-1) });
   const Week = isWide ? AgendaGrid : AgendaDayList;
+
+  const renderWeek = (itemsByDate) => (
+    <Week dates={dates} currentDate={currentDate} itemsByDate={itemsByDate} followUp={followUp} />
+  );
 
   const weekSwitcher = (
     <Row justify="space-between">
@@ -60,15 +66,11 @@ export const AgendaScreen = () => {
       hero={weekSwitcher}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>
-        {(itemsByDate) => (
-          <Week
-            dates={dates}
-            currentDate={currentDate}
-            itemsByDate={itemsByDate}
-            followUp={followUp}
-          />
-        )}
+      <QueryContent
+        query={query}
+        skeleton={isWide ? <Skeleton>{renderWeek({})}</Skeleton> : <DashboardSkeleton />}
+      >
+        {renderWeek}
       </QueryContent>
       {followUp.followUpSheet}
     </ScrollScreen>

@@ -39,6 +39,7 @@ export const ProspectDetailScreen = ({ navigation, route }) => {
     );
   }
 
+  const name = getCustomerName(prospect.name);
   const isEditable = canWrite && !prospect.erased_at && !prospect.duplicate_of_id;
   const isNameInHeader = isBesideList || isShort;
   const handleContact = (type) => followUp.contactProspect(prospect, type, prospect.agenda_items);
@@ -83,7 +84,8 @@ export const ProspectDetailScreen = ({ navigation, route }) => {
 
   return (
     <ScrollScreen
-      title={isNameInHeader && getCustomerName(prospect.name)}
+      title={isNameInHeader && name}
+      scrolledTitle={name}
       actions={actions}
       hero={<ProspectHero prospect={prospect} hasName={!isNameInHeader} />}
       footer={footer}

@@ -57,7 +57,7 @@ describe('GET /used-cars', () => {
   it('omits sold cars for the status filter "current"', async () => {
     const { listCars } = await createStock();
 
-    assert.deepEqual(listModels(await listCars({ status: 'current' })), ['Polo', '308', 'Octavia']);
+    assert.deepEqual(listModels(await listCars({ status: 'current' })), ['308', 'Octavia', 'Polo']);
   });
 
   for (const [searchText, expectedModels] of [
@@ -74,8 +74,8 @@ describe('GET /used-cars', () => {
   }
 
   for (const [sort, expectedModels] of Object.entries({
-    newest_arrival: ['Golf', 'Polo', '308', 'Octavia'],
-    oldest_arrival: ['Octavia', '308', 'Polo', 'Golf'],
+    newest_arrival: ['Golf', '308', 'Octavia', 'Polo'],
+    oldest_arrival: ['Octavia', '308', 'Golf', 'Polo'],
     lowest_price: ['308', 'Golf', 'Octavia', 'Polo'],
     highest_price: ['Octavia', 'Golf', '308', 'Polo'],
     lowest_mileage: ['Golf', 'Octavia', 'Polo', '308'],

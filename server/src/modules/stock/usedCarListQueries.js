@@ -1,7 +1,7 @@
 import { sumAmounts } from '@showlane/domain/common/money';
 import { normaliseSearchText } from '@showlane/domain/common/searchText';
 import { expandUsedCarStatusFilter, isForSale } from '@showlane/domain/stock/usedCarStatus';
-import { idField, instantField } from '@showlane/domain/validation/fields';
+import { amountField, idField, instantField } from '@showlane/domain/validation/fields';
 import { sql } from 'kysely';
 import omit from 'lodash/omit.js';
 import { z } from 'zod';
@@ -9,24 +9,27 @@ import { buildContainsPattern } from '../../database/buildContainsPattern.js';
 import { fetchPage } from '../../database/fetchPage.js';
 import { selectUsedCars } from './usedCarQueries.js';
 
-const priceCursorField = z.string().regex(/^(\d{1,10}\.\d{2}|-?Infinity)$/);
+// `isKnown` is false for a car that lacks the value. An appraised car has not arrived yet.
+const ARRIVAL_KEY = {
+  value: sql`arrived_at`,
+  isKnown: sql`status <> 'appraised'`,
+  cursorField: instantField,
+};
+const PRICE_KEY = {
+  value: sql`coalesce(asking, 0)`,
+  isKnown: sql`asking IS NOT NULL`,
+  cursorField: amountField,
+};
+const MILEAGE_KEY = { value: sql`mileage_km`, isKnown: sql`true`, cursorField: z.int32() };
+const YEAR_KEY = { value: sql`year`, isKnown: sql`true`, cursorField: z.int32() };
 
-// A keyset cannot compare nulls, so an infinite price puts unpriced cars last in both directions.
 const SORT_DEFINITIONS = {
-  newest_arrival: { value: sql`arrived_at`, direction: 'desc', cursorField: instantField },
-  oldest_arrival: { value: sql`arrived_at`, direction: 'asc', cursorField: instantField },
-  lowest_price: {
-    value: sql`coalesce(asking, 'Infinity')`,
-    direction: 'asc',
-    cursorField: priceCursorField,
-  },
-  highest_price: {
-    value: sql`coalesce(asking, '-Infinity')`,
-    direction: 'desc',
-    cursorField: priceCursorField,
-  },
-  lowest_mileage: { value: sql`mileage_km`, direction: 'asc', cursorField: z.int32() },
-  newest_year: { value: sql`year`, direction: 'desc', cursorField: z.int32() },
+  newest_arrival: { ...ARRIVAL_KEY, direction: 'desc' },
+  oldest_arrival: { ...ARRIVAL_KEY, direction: 'asc' },
+  lowest_price: { ...PRICE_KEY, direction: 'asc' },
+  highest_price: { ...PRICE_KEY, direction: 'desc' },
+  lowest_mileage: { ...MILEAGE_KEY, direction: 'asc' },
+  newest_year: { ...YEAR_KEY, direction: 'desc' },
 };
 
 function applySearch(query, searchText) {
@@ -38,17 +41,20 @@ function applySearch(query, searchText) {
 }
 
 async function fetchSortedPage(transaction, query, { sort, cursor, limit }) {
-  const { value, direction, cursorField } = SORT_DEFINITIONS[sort];
+  const { value, isKnown, direction, cursorField } = SORT_DEFINITIONS[sort];
+  // False sorts before true, so this puts the cars that lack the value last in both directions.
+  const group = direction === 'desc' ? isKnown : sql`NOT (${isKnown})`;
+  const cars = query.select([group.as('sort_group'), value.as('sort_value')]).as('cars');
   const page = await fetchPage(
-    transaction.selectFrom(query.select(value.as('sort_value')).as('cars')).selectAll(),
+    transaction.selectFrom(cars).selectAll(),
     {
-      columns: ['cars.sort_value', 'cars.id'],
+      columns: ['cars.sort_group', 'cars.sort_value', 'cars.id'],
       direction,
-      cursorSchema: z.tuple([cursorField, idField]),
+      cursorSchema: z.tuple([z.boolean(), cursorField, idField]),
     },
     { cursor, limit },
   );
-  return { ...page, items: page.items.map((car) => omit(car, 'sort_value')) };
+  return { ...page, items: page.items.map((car) => omit(car, 'sort_group', 'sort_value')) };
 }
 
 async function summariseStock(transaction, searchText) {

@@ -178,6 +178,15 @@ describe('reopening a prospect', () => {
     assert.equal((await fetchUsedCar(manager, car)).status, 'in_stock');
   });
 
+  it('prices the released car at the sale amount when its asking price was cleared', async () => {
+    const { manager, car, prospect } = await createSoldCar();
+    await manager.api.patch(`/used-cars/${car.id}`, { asking: null });
+
+    await reopenProspect(manager, prospect);
+
+    assert.equal((await fetchUsedCar(manager, car)).asking, '14950.00');
+  });
+
   it('leaves the car sold when it has been restocked and sold again', async () => {
     const { manager, car, prospect } = await createSoldCar();
     await postRestock(manager, car, IN_STOCK_TERMS);

@@ -1,4 +1,5 @@
 // What a prospect's deal does to stock. Each caller has already locked the prospect.
+import { sql } from 'kysely';
 import { ConflictError, RuleError } from '../../http/errors.js';
 import { lockUsedCar, releaseUsedCars, updateUsedCars } from './usedCarQueries.js';
 
@@ -34,7 +35,8 @@ export async function sellUsedCar(transaction, { usedCarId, prospectId }) {
 export async function releaseSoldCar(transaction, sale) {
   if (!sale.used_car_id) return;
   const conditions = { id: sale.used_car_id, buyer_prospect_id: sale.prospect_id };
-  await releaseUsedCars(transaction, conditions);
+  // A sold car's asking price may have been cleared, and a car in stock requires one.
+  await releaseUsedCars(transaction, conditions, { asking: sql`coalesce(asking, ${sale.amount})` });
 }
 
 /** Returns the cars reserved for `prospectId` to stock, and resolves to their count. */

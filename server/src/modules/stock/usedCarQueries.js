@@ -94,9 +94,10 @@ export async function updateUsedCars(transaction, conditions, values) {
   return Number(numUpdatedRows);
 }
 
-export const releaseUsedCars = (transaction, conditions) =>
+export const releaseUsedCars = (transaction, conditions, values) =>
   updateUsedCars(transaction, conditions, {
     status: 'in_stock',
     reserved_prospect_id: null,
     buyer_prospect_id: null,
+    ...values,
   });

@@ -34,7 +34,7 @@ test('acceptance 8: marking lost to a competitor is blocked until it is named', 
   await expect(app.getText('Lost to Toyota')).toBeVisible();
 });
 
-test('a quote is won, its handover booked and its registration set', async ({ app, backend }) => {
+test('a quote is won and its handover booked', async ({ app, backend }) => {
   const { salesperson, prospect } = await createSalesTeam(backend);
   const model = await createModel(backend);
   await createQuote(salesperson, prospect, { model_id: model.id, dealer_discount: '500' });
@@ -46,15 +46,19 @@ test('a quote is won, its handover booked and its registration set', async ({ ap
   await expect(app.getText('Pico · €19,500.00')).toBeVisible();
   await app.pressButton('Book handover');
   await app.pressButton('Save activity');
-  await expect(app.getControl('button', /Handover of the Pico/)).toBeVisible();
 
-  await app.pressButton('Back');
+  await expect(app.getControl('button', /Handover of the Pico/)).toBeVisible();
+  await expect(app.getControl('button', 'Book handover')).toBeHidden();
+});
+
+test('a registration date is set from the Awaiting registration list', async ({ app, backend }) => {
+  const { salesperson, prospect } = await createSalesTeam(backend);
+  await createSale(backend, salesperson, prospect);
+  await app.signIn(salesperson);
   await app.openMenuItem('Sales Cars sold');
-  await app.pressButton(/^Priya Raman.*Awaiting registration/);
-  await app.pressButton('Set registration date');
+
+  await app.pressButton('Set date for Priya Raman');
   await app.pressButton('Save date');
-  await expect(app.getText('Registration date saved.')).toBeVisible();
-  await app.pressButton('Back');
 
   await expect(app.getText('Nothing awaiting registration')).toBeVisible();
 });
@@ -67,7 +71,7 @@ test('a manager records a used-car sale and corrects its amount', async ({ app, 
 
   await app.pressButton('Mark won');
   await app.openTab('Used car');
-  await app.pressButton(/^Which car did they buy/);
+  await app.pressButton('Choose from stock');
   await app.chooseOption(/^2019 Volkswagen Golf/);
   await app.pressButton('Record sale');
   await app.pressButton('Not now');

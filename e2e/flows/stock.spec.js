@@ -93,7 +93,7 @@ test('a manager links a car to a prospect as a trade-in', async ({ app, backend 
   await app.pressButton('Link to a prospect');
   await app.pressButton(/^Priya Raman/);
 
-  await expect(app.getText('With Maya Doyle')).toBeVisible();
+  await expect(app.getText('Maya Doyle’s customer')).toBeVisible();
 });
 
 test('a sold car comes back on its record, with its old sale', async ({ app, backend }) => {

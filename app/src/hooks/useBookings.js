@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useApi } from '../contexts/AuthContext';
 import {
   fetchBooking,
@@ -10,10 +10,11 @@ import {
   postReturn,
 } from '../services/api/fleetApi';
 import { CURSOR_PAGING } from '../services/api/paging';
+import { useRecordMutation } from './useRecordMutation';
 
 const BOOKINGS_PER_PAGE = 8;
 
-const getBookingKey = (id) => ['bookings', 'detail', id];
+const getDetailKey = (id) => ['bookings', 'detail', id];
 
 /** Pages of one vehicle's bookings. `period` is "upcoming" or "past". */
 export function useVehicleBookings(vehicleId, period) {
@@ -26,20 +27,24 @@ export function useVehicleBookings(vehicleId, period) {
   });
 }
 
-export function useBooking(id) {
+/** `data` lists a prospect's bookings that are out, or booked and not yet ended. */
+export function useUpcomingProspectBookings(prospectId, { isEnabled }) {
   const api = useApi();
-  return useQuery({ queryKey: getBookingKey(id), queryFn: () => fetchBooking(api, id) });
-}
-
-// Every write answers with the booking, which its screen then shows without waiting for a refetch.
-function useBookingMutation(sendRequest) {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (body) => sendRequest(api, body),
-    onSuccess: (booking) => queryClient.setQueryData(getBookingKey(booking.id), booking),
+  const params = { prospect_id: prospectId, period: 'upcoming' };
+  return useQuery({
+    queryKey: ['bookings', 'prospect', prospectId],
+    queryFn: () => fetchBookings(api, params),
+    select: (page) => page.items,
+    enabled: isEnabled,
   });
 }
+
+export function useBooking(id) {
+  const api = useApi();
+  return useQuery({ queryKey: getDetailKey(id), queryFn: () => fetchBooking(api, id) });
+}
+
+const useBookingMutation = (sendRequest) => useRecordMutation(getDetailKey, sendRequest);
 
 export const useCreateBooking = () => useBookingMutation(postBooking);
 

@@ -1,7 +1,8 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useApi } from '../contexts/AuthContext';
 import { CURSOR_PAGING } from '../services/api/paging';
 import { fetchSale, fetchSales, patchSale } from '../services/api/saleApi';
+import { useRecordMutation } from './useRecordMutation';
 
 const getDetailKey = (id) => ['sales', 'detail', id];
 
@@ -20,11 +21,5 @@ export function useSale(id) {
   return useQuery({ queryKey: getDetailKey(id), queryFn: () => fetchSale(api, id) });
 }
 
-export function useUpdateSale(id) {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (changes) => patchSale(api, id, changes),
-    onSuccess: (sale) => queryClient.setQueryData(getDetailKey(id), sale),
-  });
-}
+export const useUpdateSale = (id) =>
+  useRecordMutation(getDetailKey, (api, changes) => patchSale(api, id, changes));

@@ -1,12 +1,10 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
-  useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import pick from 'lodash/pick';
-import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import { useApi } from '../contexts/AuthContext';
 import { CURSOR_PAGING, listPageItems } from '../services/api/paging';
@@ -19,13 +17,15 @@ import {
   restockUsedCar,
   updateUsedCar,
 } from '../services/api/usedCarApi';
+import { pickChangedValues } from '../utils/pickChangedValues';
 import { useDebouncedSearch } from './useDebouncedSearch';
 import { useIsOnline } from './useIsOnline';
+import { useRecordMutation } from './useRecordMutation';
 
 const LIST_KEY = ['used-cars', 'list'];
 const getDetailKey = (id) => ['used-cars', 'detail', id];
 
-/** The stored car that a save clashed with, if `error` reports a duplicate VIN. */
+/** The stored car that a save conflicts with, if `error` reports a duplicate VIN. */
 export const getDuplicateCar = (error) =>
   error?.code === 'duplicate_vin' ? error.details.record : undefined;
 
@@ -65,15 +65,7 @@ export function useUsedCar(id) {
   });
 }
 
-/** Every write answers with the car, which its detail shows without waiting for a refetch. */
-function useUsedCarMutation(sendRequest) {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (variables) => sendRequest(api, variables),
-    onSuccess: (car) => queryClient.setQueryData(getDetailKey(car.id), car),
-  });
-}
+const useUsedCarMutation = (sendRequest) => useRecordMutation(getDetailKey, sendRequest);
 
 export const useCreateUsedCar = () => useUsedCarMutation(createUsedCar);
 
@@ -100,7 +92,7 @@ export function useSaveUsedCarEdits(car) {
   const knownCar = { ...latestCar, status: initialCar.status };
 
   const saveEdits = (values) => {
-    const changes = pickBy(values, (value, field) => value !== initialCar[field]);
+    const changes = pickChangedValues(values, initialCar);
     return mutateAsync({ ...changes, previous_values: pick(knownCar, Object.keys(changes)) });
   };
 

@@ -1,14 +1,17 @@
 import { getLocalDate } from '@showlane/domain/common/dates';
 import { findPeriodErrors } from '@showlane/domain/fleet/bookingRules';
 import { MAX_PAGE_SIZE } from '@showlane/domain/validation/fields';
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useApi } from '../contexts/AuthContext';
 import { fetchVehicle, fetchVehicles, patchVehicle, postVehicle } from '../services/api/fleetApi';
 import { CURSOR_PAGING } from '../services/api/paging';
 import { useFormatters } from './useFormatters';
+import { useRecordMutation } from './useRecordMutation';
 
 // Colleagues book the same cars, so an open schedule keeps itself current.
 const SCHEDULE_REFETCH_INTERVAL_MS = 60_000;
+
+const getDetailKey = (id) => ['vehicles', 'detail', id];
 
 /** Pages of vehicles, each with its `bookings` on the date `filters.from`. */
 export function useVehicleList(filters) {
@@ -38,19 +41,10 @@ export function useVehicleSchedule(period) {
 
 export function useVehicle(id) {
   const api = useApi();
-  return useQuery({ queryKey: ['vehicles', 'detail', id], queryFn: () => fetchVehicle(api, id) });
+  return useQuery({ queryKey: getDetailKey(id), queryFn: () => fetchVehicle(api, id) });
 }
 
-export function useCreateVehicle() {
-  const api = useApi();
-  return useMutation({ mutationFn: (vehicle) => postVehicle(api, vehicle) });
-}
+export const useCreateVehicle = () => useRecordMutation(getDetailKey, postVehicle);
 
-export function useUpdateVehicle(id) {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (changes) => patchVehicle(api, id, changes),
-    onSuccess: (vehicle) => queryClient.setQueryData(['vehicles', 'detail', id], vehicle),
-  });
-}
+export const useUpdateVehicle = (id) =>
+  useRecordMutation(getDetailKey, (api, changes) => patchVehicle(api, id, changes));

@@ -22,11 +22,12 @@ const REQUEST = {
   ],
 };
 
-async function openRequest(handleProcessRequest = () => ({ ...REQUEST, state: 'done' })) {
+async function openRequest(values) {
+  const request = { ...REQUEST, ...values };
   const fakeApi = await startFakeApi();
-  fakeApi.setHandler('GET /deletion-requests', () => ({ items: [REQUEST], next_cursor: null }));
-  fakeApi.setHandler('GET /deletion-requests/:id', () => REQUEST);
-  fakeApi.setHandler(PROCESS_ROUTE, handleProcessRequest);
+  fakeApi.setHandler('GET /deletion-requests', () => ({ items: [request], next_cursor: null }));
+  fakeApi.setHandler('GET /deletion-requests/:id', () => request);
+  fakeApi.setHandler(PROCESS_ROUTE, () => ({ ...request, state: 'done' }));
 
   await renderSignedInApp(fakeApi, { email: 'admin@showlane.test' });
   await pressControl('tab', 'More');
@@ -49,8 +50,20 @@ describe('DeletionRequestScreen', () => {
     ]);
   });
 
+  it('warns before erasing a customer who has a related record', async () => {
+    await openRequest({
+      subject_kind: 'prospect',
+      related_records: [{ id: randomUUID(), dealer_name: 'Aurel Airside', has_same_phone: true }],
+    });
+
+    await pressButton('Erase now');
+
+    expect(await screen.findByText(/^1 matching record hasn’t been added/)).toBeOnTheScreen();
+  });
+
   it('shows the error and stays open when processing fails', async () => {
-    await openRequest(() => {
+    const fakeApi = await openRequest();
+    fakeApi.setHandler(PROCESS_ROUTE, () => {
       throw new FakeApiError(503, 'service_unavailable');
     });
 

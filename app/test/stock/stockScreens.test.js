@@ -84,7 +84,7 @@ describe('UsedCarDetailScreen', () => {
       }),
     );
 
-    await screen.findByText('Conor Walsh');
+    await screen.findByText('Conor Walsh’s customer');
 
     expect(screen.queryByRole('button', { name: /Release|Quote|Edit car/ })).toBeNull();
   });

@@ -47,7 +47,7 @@ export function findPeriodErrors({ start, end }) {
 /** Returns the field errors of a whole booking that no single field's schema can find. */
 export const findBookingErrors = (booking) => ({
   ...findPeriodErrors(booking),
-  ...(!booking.prospect_id && !booking.customer_name && { customer_name: 'required' }),
+  ...(!booking.prospect_id && !booking.customer_name && { customer_name: 'customer_required' }),
 });
 
 export const findReturnErrors = ({ out_km: outKm, in_km: inKm }) =>

@@ -189,7 +189,7 @@ describe('POST /bookings validation', () => {
       { end: 'booking_ends_before_start' },
     ],
     ['more than 90 days', { end: '2099-06-01T10:00:00Z' }, { end: 'booking_too_long' }],
-    ['no prospect and no name', { customer_name: ' ' }, { customer_name: 'required' }],
+    ['no prospect and no name', { customer_name: ' ' }, { customer_name: 'customer_required' }],
     ['an invalid phone', { customer_phone: '12' }, { customer_phone: 'invalid_phone' }],
     ['a start that is not an instant', { start: 'tomorrow' }, { start: 'invalid' }],
   ];

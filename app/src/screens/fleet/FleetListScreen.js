@@ -12,6 +12,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useVehicleList } from '../../hooks/useVehicles';
 import { listPageItems } from '../../services/api/paging';
+import { translateOptions } from '../../utils/translateOptions';
 import { DayStepper } from './list/DayStepper';
 import { FleetActions } from './list/FleetActions';
 import { VehicleCard } from './list/VehicleCard';
@@ -42,7 +43,7 @@ export const FleetListScreen = () => {
   const hero = (
     <>
       <SegmentedControl
-        options={VEHICLE_KINDS.map((value) => ({ value, label: t(`fleet.kinds.${value}`) }))}
+        options={translateOptions(VEHICLE_KINDS, 'fleet.kinds')}
         value={kind}
         onChange={(value) => updateFilters({ kind: value })}
       />
@@ -69,6 +70,7 @@ export const FleetListScreen = () => {
       hero={hero}
     >
       <PagedList
+        key={kind}
         query={query}
         renderItem={renderVehicle}
         skeleton={<CardListSkeleton leading="vehicle" />}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { canChangePeriod } from '@showlane/domain/fleet/bookingRules';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/common/AppButton';
 import { IconLabel } from '../../components/common/IconLabel';
 import { ListRow } from '../../components/common/ListRow';
-import { RowGroup } from '../../components/common/RowGroup';
 import { Row } from '../../components/layout/Row';
-import { Section } from '../../components/layout/Section';
+import { RowSection } from '../../components/layout/RowSection';
 import { SPACING } from '../../constants/theme';
 import { NoShowButton } from './booking/NoShowButton';
 import { CallCustomerButton } from './CallCustomerButton';
@@ -62,12 +62,14 @@ const MissedBookingRow = ({ booking }) => {
       </TodayBookingRow>
       <Row style={styles.actions}>
         <NoShowButton booking={booking} style={styles.action} />
-        <AppButton
-          label={t('fleet.rebook')}
-          variant="secondary"
-          onPress={() => navigation.navigate('BookingForm', { bookingId: booking.id })}
-          style={styles.action}
-        />
+        {canChangePeriod(booking) && (
+          <AppButton
+            label={t('fleet.rebook')}
+            variant="secondary"
+            onPress={() => navigation.navigate('BookingForm', { bookingId: booking.id })}
+            style={styles.action}
+          />
+        )}
       </Row>
     </View>
   );
@@ -80,22 +82,18 @@ export const FleetTodaySection = ({ today }) => {
   return (
     <>
       {overdueBookings.length > 0 && (
-        <Section title={t('fleet.today.overdue')}>
-          <RowGroup>
-            {overdueBookings.map((booking) => (
-              <OverdueBookingRow key={booking.id} booking={booking} />
-            ))}
-          </RowGroup>
-        </Section>
+        <RowSection title={t('fleet.today.overdue')}>
+          {overdueBookings.map((booking) => (
+            <OverdueBookingRow key={booking.id} booking={booking} />
+          ))}
+        </RowSection>
       )}
       {missedBookings.length > 0 && (
-        <Section title={t('fleet.today.missed')}>
-          <RowGroup>
-            {missedBookings.map((booking) => (
-              <MissedBookingRow key={booking.id} booking={booking} />
-            ))}
-          </RowGroup>
-        </Section>
+        <RowSection title={t('fleet.today.missed')}>
+          {missedBookings.map((booking) => (
+            <MissedBookingRow key={booking.id} booking={booking} />
+          ))}
+        </RowSection>
       )}
     </>
   );

@@ -12,6 +12,8 @@ const CENTRE = { x: 100, y: 100 };
 const ARC_RADIUS = 88;
 const ARC_PROPS = { fill: 'none', strokeWidth: 14, strokeLinecap: 'round' };
 const NEEDLE_LENGTH = 62;
+const NEEDLE_WIDTH = 4;
+const PIVOT_RADIUS = 6;
 const TICK_RADII = { outer: 75, minor: 71, major: 66 };
 const TICK_INTERVAL_COUNT = 8;
 const LABEL_OFFSET = { x: 50, y: -10 };
@@ -44,7 +46,19 @@ const RadialLine = ({ level, innerRadius, outerRadius, ...lineProps }) => {
   );
 };
 
-/** A dashboard dial whose needle shows `level`, a percentage. Its parent gives the value as text. */
+const Needle = ({ level }) => {
+  const { card, text } = useColours();
+  const strokeProps = { stroke: text, strokeWidth: NEEDLE_WIDTH };
+
+  return (
+    <>
+      <RadialLine level={level} innerRadius={0} outerRadius={NEEDLE_LENGTH} {...strokeProps} />
+      <Circle cx={CENTRE.x} cy={CENTRE.y} r={PIVOT_RADIUS} fill={card} {...strokeProps} />
+    </>
+  );
+};
+
+/** A dial for `level`, a percentage or null for no reading. Its parent gives the value as text. */
 export const FuelGauge = ({ level, width }) => {
   const { t } = useTranslation();
   const colours = useColours();
@@ -83,21 +97,7 @@ export const FuelGauge = ({ level, width }) => {
         <SvgText x={CENTRE.x + LABEL_OFFSET.x} {...labelProps}>
           {t('fleet.fuel.fullMark')}
         </SvgText>
-        <RadialLine
-          level={level}
-          innerRadius={0}
-          outerRadius={NEEDLE_LENGTH}
-          stroke={colours.text}
-          strokeWidth={4}
-        />
-        <Circle
-          cx={CENTRE.x}
-          cy={CENTRE.y}
-          r={6}
-          fill={colours.card}
-          stroke={colours.text}
-          strokeWidth={4}
-        />
+        {level !== null && <Needle level={level} />}
       </Svg>
     </View>
   );

@@ -10,7 +10,7 @@ import { Row } from '../../components/layout/Row';
 import { usePermission } from '../../contexts/AuthContext';
 import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useReopenProspect } from '../../hooks/usePipeline';
-import { buildHandoverParams } from '../sales/buildHandoverParams';
+import { buildHandoverParams, hasHandover } from '../sales/handover';
 
 // Consent is left out: it starts unticked on every new enquiry.
 const REUSED_FIELDS = ['name', 'phone', 'email', 'postal_address'];
@@ -38,11 +38,12 @@ export const ClosedProspectActions = ({ prospect }) => {
     navigation.navigate('ProspectForm', { initialValues: pickBy(pick(prospect, REUSED_FIELDS)) });
 
   const tiles = [
-    prospect.sale && {
-      icon: CalendarPlus,
-      label: t('sales.bookHandover'),
-      onPress: () => navigation.navigate('ActivityForm', buildHandoverParams(prospect.sale)),
-    },
+    prospect.sale &&
+      !hasHandover(prospect) && {
+        icon: CalendarPlus,
+        label: t('sales.bookHandover'),
+        onPress: () => navigation.navigate('ActivityForm', buildHandoverParams(prospect.sale)),
+      },
     !prospect.deletion_requested_at && {
       icon: UserPlus,
       label: t('pipeline.newEnquiry'),

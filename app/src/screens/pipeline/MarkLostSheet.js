@@ -7,6 +7,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/common/ChipGroup';
+import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { TextField } from '../../components/forms/TextField';
@@ -49,6 +50,7 @@ export const MarkLostSheet = ({ prospect, onClose }) => {
       submitLabel={t('markLost.submit')}
       onClose={onClose}
     >
+      <OfflineBanner behaviour="blocked" />
       <ChoiceField
         control={form.control}
         name="lost_reason"

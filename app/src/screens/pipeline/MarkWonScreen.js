@@ -10,6 +10,8 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useMarkWon } from '../../hooks/usePipeline';
 import { useProspect } from '../../hooks/useProspect';
+import { toAmountText } from '../../utils/toAmountText';
+import { translateOptions } from '../../utils/translateOptions';
 import { ClosingNotice } from './ClosingNotice';
 import { QuotedSaleSummary } from './QuotedSaleSummary';
 import { buildSaleValues, getDefaultSaleSource, listSaleSources } from './saleSources';
@@ -41,7 +43,8 @@ const MarkWonForm = ({ prospect }) => {
 
   // A car's price is only a starting point, and never replaces an amount that the user typed.
   const suggestAmount = (price) => {
-    if (!form.getFieldState('amount').isDirty) form.resetField('amount', { defaultValue: price });
+    if (form.getFieldState('amount').isDirty) return;
+    form.resetField('amount', { defaultValue: toAmountText(price) });
   };
 
   return (
@@ -52,10 +55,7 @@ const MarkWonForm = ({ prospect }) => {
       submitLabel={t('markWon.submit')}
     >
       <SegmentedControl
-        options={listSaleSources(prospect).map((value) => ({
-          value,
-          label: t(`markWon.sources.${value}`),
-        }))}
+        options={translateOptions(listSaleSources(prospect), 'markWon.sources')}
         value={source}
         onChange={handleSourceChange}
       />

@@ -5,6 +5,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
+import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { Column } from '../../components/layout/Column';
@@ -24,13 +25,13 @@ export const MergeDuplicateSheet = ({ prospect, match, onMerged, onClose }) => {
   const { mutateAsync: closeAsDuplicate } = useCloseAsDuplicate();
 
   // Only an open record can be closed, so a won or lost match is always the one that stays.
-  const keepableRecords = isOpenStatus(match.status)
+  const candidateRecords = isOpenStatus(match.status)
     ? sortBy([prospect, match], (record) => new Date(record.created_at))
     : [match];
 
   const form = useAppForm({
     schema: closeAsDuplicateSchema,
-    defaultValues: { duplicate_of_id: keepableRecords[0].id },
+    defaultValues: { duplicate_of_id: candidateRecords[0].id },
     onSubmit: ({ duplicate_of_id: keptId }) =>
       closeAsDuplicate({ id: keptId === match.id ? prospect.id : match.id, keptId }),
     onSaved: (duplicate) => onMerged(duplicate.duplicate_of_id),
@@ -45,9 +46,10 @@ export const MergeDuplicateSheet = ({ prospect, match, onMerged, onClose }) => {
       submitLabel={t('duplicates.mergeSubmit')}
       onClose={onClose}
     >
+      <OfflineBanner behaviour="blocked" />
       <FieldFrame label={t('duplicates.recordToKeep')} error={fieldState.error}>
         <Column gap="sm" role="radiogroup" aria-label={t('duplicates.recordToKeep')}>
-          {keepableRecords.map((record) => (
+          {candidateRecords.map((record) => (
             <SelectableCard
               key={record.id}
               isSelected={record.id === field.value}

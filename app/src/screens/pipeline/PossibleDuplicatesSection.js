@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/common/IconTile';
 import { LinkButton } from '../../components/common/LinkButton';
 import { ListRow } from '../../components/common/ListRow';
-import { RowGroup } from '../../components/common/RowGroup';
-import { Section } from '../../components/layout/Section';
+import { RowSection } from '../../components/layout/RowSection';
 import { useToast } from '../../contexts/ToastContext';
 import { getUserName } from '../../utils/getUserName';
 import { joinDetails } from '../../utils/joinDetails';
@@ -43,9 +42,9 @@ export const PossibleDuplicatesSection = ({ prospect }) => {
   return (
     <>
       {matches.length > 0 && (
-        <Section title={t('duplicates.title', { count: matches.length })}>
-          <RowGroup>{matches.map(renderMatch)}</RowGroup>
-        </Section>
+        <RowSection title={t('duplicates.title', { count: matches.length })}>
+          {matches.map(renderMatch)}
+        </RowSection>
       )}
       {reviewedMatch && (
         <MergeDuplicateSheet

@@ -8,10 +8,14 @@ import { useFormatters } from '../../hooks/useFormatters';
 export const QuotedSaleSummary = ({ quote }) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const hasDiscount = Number(quote.dealer_discount) > 0;
+
   return (
     <RowGroup>
-      <DetailRow label={t('markWon.quoteTotal')} value={formatMoney(quote.total)} />
-      {Number(quote.dealer_discount) > 0 && (
+      {hasDiscount && (
+        <DetailRow label={t('markWon.quoteTotal')} value={formatMoney(quote.total)} />
+      )}
+      {hasDiscount && (
         <DetailRow
           label={t('markWon.dealerDiscount')}
           value={`− ${formatMoney(quote.dealer_discount)}`}

@@ -15,15 +15,15 @@ import { ProspectSummary } from './ProspectSummary';
 import { ReassignSheet } from './ReassignSheet';
 import { SelectableCard } from './SelectableCard';
 
-/** `owner`'s open prospects to tick, and the bar that reassigns the ticked ones. */
+/** `owner`'s open prospects as checkboxes, and the bar that reassigns the selected ones. */
 export const ReassignList = ({ owner }) => {
   const { t } = useTranslation();
   const query = useReassignableProspects(owner.id);
-  const [tickedIds, setTickedIds] = useState([]);
+  const [checkedIds, setCheckedIds] = useState([]);
   const [isReassigning, setIsReassigning] = useState(false);
 
   const listedIds = query.data?.map(({ id }) => id) ?? [];
-  const selectedIds = intersection(tickedIds, listedIds).slice(0, MAX_REASSIGNED_PROSPECT_COUNT);
+  const selectedIds = intersection(checkedIds, listedIds).slice(0, MAX_REASSIGNED_PROSPECT_COUNT);
   const hasSelection = selectedIds.length > 0;
 
   const header = listedIds.length > 0 && (
@@ -31,7 +31,7 @@ export const ReassignList = ({ owner }) => {
       title={t('reassign.openCount', { count: listedIds.length })}
       action={{
         label: t(hasSelection ? 'reassign.clear' : 'reassign.selectAll'),
-        onPress: () => setTickedIds(hasSelection ? [] : listedIds),
+        onPress: () => setCheckedIds(hasSelection ? [] : listedIds),
       }}
     />
   );
@@ -40,7 +40,7 @@ export const ReassignList = ({ owner }) => {
     <SelectableCard
       role="checkbox"
       isSelected={selectedIds.includes(prospect.id)}
-      onPress={() => setTickedIds(xor(selectedIds, [prospect.id]))}
+      onPress={() => setCheckedIds(xor(selectedIds, [prospect.id]))}
     >
       <ProspectSummary prospect={prospect} caption={prospect.model_interest_name} />
     </SelectableCard>
@@ -61,14 +61,16 @@ export const ReassignList = ({ owner }) => {
           />
         }
       />
-      <ActionBar>
-        <AppButton
-          label={t('reassign.submit', { count: selectedIds.length })}
-          icon={ArrowRightLeft}
-          isDisabled={!hasSelection}
-          onPress={() => setIsReassigning(true)}
-        />
-      </ActionBar>
+      {listedIds.length > 0 && (
+        <ActionBar>
+          <AppButton
+            label={t('reassign.submit', { count: selectedIds.length })}
+            icon={ArrowRightLeft}
+            isDisabled={!hasSelection}
+            onPress={() => setIsReassigning(true)}
+          />
+        </ActionBar>
+      )}
       {isReassigning && (
         <ReassignSheet
           subtitle={t('reassign.selection', { count: selectedIds.length, name: owner.name })}

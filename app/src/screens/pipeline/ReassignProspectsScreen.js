@@ -7,10 +7,10 @@ import { ScreenContent } from '../../components/layout/ScreenContent';
 import { useTeamMembers } from '../../hooks/useTeamMembers';
 import { ReassignList } from './ReassignList';
 
-export const ReassignProspectsScreen = ({ route }) => {
+export const ReassignProspectsScreen = () => {
   const { t } = useTranslation();
   const teamQuery = useTeamMembers();
-  const [ownerId, setOwnerId] = useState(route.params?.ownerId);
+  const [ownerId, setOwnerId] = useState(null);
 
   const members = teamQuery.data ?? [];
   const owner = members.find(({ id }) => id === ownerId) ?? members[0];

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CardListSkeleton } from '../../components/feedback/CardListSkeleton';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
+import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { FormSheet } from '../../components/forms/FormSheet';
@@ -44,6 +45,7 @@ export const ReassignSheet = ({ subtitle, prospectIds, currentOwnerId, onClose }
       submitLabel={t('reassign.action')}
       onClose={onClose}
     >
+      <OfflineBanner behaviour="blocked" />
       <FieldFrame label={t('reassign.newOwner')} hint={t('reassign.hint')} error={fieldState.error}>
         <QueryContent query={teamQuery} skeleton={<CardListSkeleton cardCount={2} />}>
           {() =>

@@ -1,14 +1,23 @@
 import { getUsedCarTitle } from '@showlane/domain/stock/getUsedCarTitle';
+import Car from 'lucide-react-native/icons/car';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AppIcon } from '../../components/common/AppIcon';
+import { Card } from '../../components/common/Card';
+import { IconTile } from '../../components/common/IconTile';
+import { ListRow } from '../../components/common/ListRow';
+import { RowGroup } from '../../components/common/RowGroup';
 import { FieldFrame } from '../../components/forms/FieldFrame';
-import { PickerButton } from '../../components/forms/PickerButton';
+import { useFormatters } from '../../hooks/useFormatters';
+import { CarSummary } from '../sales/CarSummary';
 import { StockCarSheet } from './StockCarSheet';
 
 /** Starts on the first of `reservedCars`. `onSelect` receives the chosen car's asking price. */
 export const SoldUsedCarField = ({ control, reservedCars, onSelect }) => {
   const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
   const { field, fieldState } = useController({ control, name: 'used_car_id' });
   const { ref, value, onChange } = field;
   const [selectedCar, setSelectedCar] = useState(reservedCars[0]);
@@ -23,13 +32,26 @@ export const SoldUsedCarField = ({ control, reservedCars, onSelect }) => {
 
   return (
     <FieldFrame label={t('markWon.usedCar')} error={fieldState.error} focusRef={ref}>
-      <PickerButton
-        label={t('markWon.usedCar')}
-        text={selectedCar && getUsedCarTitle(selectedCar)}
-        placeholder={t('common.choose')}
-        isInvalid={fieldState.invalid}
-        onPress={() => setIsOpen(true)}
-      />
+      {selectedCar ? (
+        <Card isSelected onPress={() => setIsOpen(true)}>
+          <CarSummary
+            car={selectedCar}
+            title={getUsedCarTitle(selectedCar)}
+            caption={selectedCar.vin}
+            price={formatPrice(selectedCar.asking)}
+            trailing={<AppIcon icon={ChevronDown} colour="secondary" />}
+          />
+        </Card>
+      ) : (
+        <RowGroup>
+          <ListRow
+            hasChevron
+            title={t('markWon.chooseFromStock')}
+            leading={<IconTile icon={Car} tone="violet" />}
+            onPress={() => setIsOpen(true)}
+          />
+        </RowGroup>
+      )}
       {isOpen && (
         <StockCarSheet
           reservedCars={reservedCars}

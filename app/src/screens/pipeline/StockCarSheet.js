@@ -39,7 +39,7 @@ export const StockCarSheet = ({ reservedCars, selectedId, onSelect, onClose }) =
       <SearchField
         value={searchText}
         onChangeText={setSearchText}
-        placeholder={t('markWon.searchStock')}
+        placeholder={t('stock.list.search')}
       />
       <QueryContent query={query} skeleton={<CardListSkeleton cardCount={3} leading="vehicle" />}>
         {() =>

@@ -1,3 +1,5 @@
+import { toAmountText } from '../../utils/toAmountText';
+
 const EMPTY_VALUES = { quote_id: null, model_id: null, used_car_id: null, amount: '' };
 
 /** Lists what a sale to `prospect` can be recorded from. */
@@ -13,7 +15,11 @@ export function getDefaultSaleSource({ quotes, reserved_cars: reservedCars }) {
 export function buildSaleValues(source, { quotes, reserved_cars: [reservedCar] }) {
   if (source === 'quote') return { ...EMPTY_VALUES, quote_id: quotes[0].id };
   if (source === 'used_car' && reservedCar) {
-    return { ...EMPTY_VALUES, used_car_id: reservedCar.id, amount: reservedCar.asking };
+    return {
+      ...EMPTY_VALUES,
+      used_car_id: reservedCar.id,
+      amount: toAmountText(reservedCar.asking),
+    };
   }
   return EMPTY_VALUES;
 }

@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
-import { RowGroup } from '../../components/common/RowGroup';
-import { Section } from '../../components/layout/Section';
+import { RowSection } from '../../components/layout/RowSection';
 
 const EFFECTS_BY_SUBJECT_KIND = {
   prospect: [
@@ -26,18 +25,16 @@ const EFFECTS_BY_SUBJECT_KIND = {
 export const DeletionEffects = ({ subjectKind }) => {
   const { t } = useTranslation();
   return (
-    <Section title={t('privacy.whatHappens')}>
-      <RowGroup>
-        {EFFECTS_BY_SUBJECT_KIND[subjectKind].map(({ key, icon, tone }) => (
-          <ListRow
-            key={key}
-            title={t(`privacy.effects.${key}.title`, { dayCount: DELETION_DEADLINE_DAYS })}
-            leading={<IconTile icon={icon} tone={tone} />}
-          >
-            <AppText colour="secondary">{t(`privacy.effects.${key}.message`)}</AppText>
-          </ListRow>
-        ))}
-      </RowGroup>
-    </Section>
+    <RowSection title={t('privacy.whatHappens')}>
+      {EFFECTS_BY_SUBJECT_KIND[subjectKind].map(({ key, icon, tone }) => (
+        <ListRow
+          key={key}
+          title={t(`privacy.effects.${key}.title`, { dayCount: DELETION_DEADLINE_DAYS })}
+          leading={<IconTile icon={icon} tone={tone} />}
+        >
+          <AppText colour="secondary">{t(`privacy.effects.${key}.message`)}</AppText>
+        </ListRow>
+      ))}
+    </RowSection>
   );
 };

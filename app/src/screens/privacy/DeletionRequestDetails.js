@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '../../components/common/DetailRow';
-import { RowGroup } from '../../components/common/RowGroup';
-import { Section } from '../../components/layout/Section';
+import { RowSection } from '../../components/layout/RowSection';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getUserName } from '../../utils/getUserName';
 
@@ -28,12 +27,10 @@ export const DeletionRequestDetails = ({ request }) => {
   };
 
   return (
-    <Section title={t('privacy.details.title')}>
-      <RowGroup>
-        {Object.entries(valuesByLabelKey).map(([key, value]) => (
-          <DetailRow key={key} label={t(`privacy.details.${key}`)} value={value} />
-        ))}
-      </RowGroup>
-    </Section>
+    <RowSection title={t('privacy.details.title')}>
+      {Object.entries(valuesByLabelKey).map(([key, value]) => (
+        <DetailRow key={key} label={t(`privacy.details.${key}`)} value={value} />
+      ))}
+    </RowSection>
   );
 };

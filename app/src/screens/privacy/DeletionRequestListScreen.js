@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { useDeletionRequestList } from '../../hooks/useDeletionRequests';
+import { translateOptions } from '../../utils/translateOptions';
 import { DeletionRequestRow } from './DeletionRequestRow';
 
 export const DeletionRequestListScreen = () => {
@@ -17,7 +18,7 @@ export const DeletionRequestListScreen = () => {
 
   const stateControl = (
     <SegmentedControl
-      options={DELETION_STATES.map((value) => ({ value, label: t(`privacy.states.${value}`) }))}
+      options={translateOptions(DELETION_STATES, 'privacy.states')}
       value={state}
       onChange={setState}
     />
@@ -26,6 +27,7 @@ export const DeletionRequestListScreen = () => {
   return (
     <Screen title={t('privacy.queueTitle')} hero={stateControl} offlineBehaviour="blocked">
       <PagedList
+        key={state}
         query={query}
         renderItem={(request) => (
           <RowGroup>

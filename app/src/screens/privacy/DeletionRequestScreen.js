@@ -25,7 +25,9 @@ export const DeletionRequestScreen = ({ route, navigation }) => {
     confirmErasure({
       question: {
         title: t('privacy.confirmErasureTitle', { name: request.subject_name }),
-        message: t(`privacy.confirmErasureMessages.${request.subject_kind}`),
+        message: t(`privacy.confirmErasureMessages.${request.subject_kind}`, {
+          count: request.related_records?.length ?? 0,
+        }),
         confirmLabel: t('privacy.eraseForGood'),
         isDestructive: true,
       },

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../components/forms/AmountField';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormSheet } from '../../components/forms/FormSheet';
+import { toAmountText } from '../../utils/toAmountText';
 import { useSaleForm } from './useSaleForm';
 
 export const SaleCorrectionSheet = ({ sale, onClose }) => {
   const { t } = useTranslation();
   const form = useSaleForm(sale, {
-    defaultValues: { amount: sale.amount, sold_at: sale.sold_at },
+    defaultValues: { amount: toAmountText(sale.amount), sold_at: sale.sold_at },
     successMessage: t('sales.corrected'),
     onClose,
   });

@@ -6,9 +6,8 @@ import { Avatar } from '../../components/common/Avatar';
 import { DetailRow } from '../../components/common/DetailRow';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
-import { RowGroup } from '../../components/common/RowGroup';
 import { Notice } from '../../components/feedback/Notice';
-import { Section } from '../../components/layout/Section';
+import { RowSection } from '../../components/layout/RowSection';
 import { TwoColumns } from '../../components/layout/TwoColumns';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getCustomerName } from '../../utils/getCustomerName';
@@ -21,49 +20,47 @@ export const SaleDetails = ({ sale }) => {
   const customerName = getCustomerName(sale.prospect_name);
 
   const details = (
-    <Section title={t('sales.details')}>
-      <RowGroup>
-        <DetailRow label={t('sales.soldAt')} value={formatLongDate(sale.sold_at)} />
-        <DetailRow label={t('sales.soldBy')} value={getUserName(sale.user_name)} />
+    <RowSection title={t('sales.details')}>
+      <DetailRow label={t('sales.soldAt')} value={formatLongDate(sale.sold_at)} />
+      <DetailRow label={t('sales.soldBy')} value={getUserName(sale.user_name)} />
+      {!sale.voided_at && (
         <DetailRow
           label={t('sales.registeredAt')}
           value={sale.registered_at ? formatLongDate(sale.registered_at) : t('sales.notYet')}
           valueColour={sale.registered_at ? 'success' : 'warning'}
         />
-      </RowGroup>
-    </Section>
+      )}
+    </RowSection>
   );
 
   const links = (
-    <Section title={t('sales.records')}>
-      <RowGroup>
+    <RowSection title={t('sales.records')}>
+      <ListRow
+        title={customerName}
+        subtitle={t('sales.customer')}
+        leading={<Avatar name={customerName} tone="success" />}
+        hasChevron
+        onPress={() => navigation.navigate('ProspectDetail', { prospectId: sale.prospect_id })}
+      />
+      {Boolean(sale.quote_id) && (
         <ListRow
-          title={customerName}
-          subtitle={t('sales.customer')}
-          leading={<Avatar name={customerName} tone="success" />}
+          title={t('sales.acceptedQuote')}
+          subtitle={t('sales.acceptedQuoteHint')}
+          leading={<IconTile icon={FileText} tone="warning" />}
           hasChevron
-          onPress={() => navigation.navigate('ProspectDetail', { prospectId: sale.prospect_id })}
+          onPress={() => navigation.navigate('Quote', { quoteId: sale.quote_id })}
         />
-        {Boolean(sale.quote_id) && (
-          <ListRow
-            title={t('sales.acceptedQuote')}
-            subtitle={t('sales.acceptedQuoteHint')}
-            leading={<IconTile icon={FileText} tone="warning" />}
-            hasChevron
-            onPress={() => navigation.navigate('Quote', { quoteId: sale.quote_id })}
-          />
-        )}
-        {Boolean(sale.used_car_id) && (
-          <ListRow
-            title={t('sales.usedCar')}
-            subtitle={sale.vin}
-            leading={<IconTile icon={Car} tone="info" />}
-            hasChevron
-            onPress={() => navigation.navigate('UsedCarDetail', { usedCarId: sale.used_car_id })}
-          />
-        )}
-      </RowGroup>
-    </Section>
+      )}
+      {Boolean(sale.used_car_id) && (
+        <ListRow
+          title={t('sales.usedCar')}
+          subtitle={sale.vin}
+          leading={<IconTile icon={Car} tone="info" />}
+          hasChevron
+          onPress={() => navigation.navigate('UsedCarDetail', { usedCarId: sale.used_car_id })}
+        />
+      )}
+    </RowSection>
   );
 
   return (

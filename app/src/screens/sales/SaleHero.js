@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Badge } from '../../components/common/Badge';
 import { Row } from '../../components/layout/Row';
-import { VehicleBackdrop } from '../../components/vehicles/VehicleBackdrop';
-import { VehicleImage } from '../../components/vehicles/VehicleImage';
-import { SPACING } from '../../constants/theme';
+import { VehicleHero } from '../../components/vehicles/VehicleHero';
 import { useFormatters } from '../../hooks/useFormatters';
-
-const MAX_CAR_WIDTH = 420;
 
 export const SaleHero = ({ sale }) => {
   const { t } = useTranslation();
@@ -19,28 +15,21 @@ export const SaleHero = ({ sale }) => {
 
   return (
     <>
-      <VehicleBackdrop style={styles.backdrop}>
-        <View style={styles.badge}>
-          <Badge {...badge} />
-        </View>
-        <View style={styles.car}>
-          <VehicleImage bodyStyle={sale.body_style} colourHex={sale.colour_hex} />
-        </View>
-      </VehicleBackdrop>
+      <VehicleHero car={sale} badge={<Badge {...badge} />} />
       <Row justify="space-between" style={styles.summary}>
         <AppText variant="section" style={styles.title}>
           {sale.title}
         </AppText>
-        <AppText variant="figure">{formatMoney(sale.amount)}</AppText>
+        <AppText variant="figure" style={sale.voided_at && styles.voidedAmount}>
+          {formatMoney(sale.amount)}
+        </AppText>
       </Row>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  backdrop: { paddingHorizontal: SPACING.md },
-  badge: { alignSelf: 'flex-start' },
-  car: { width: '90%', maxWidth: MAX_CAR_WIDTH },
+  voidedAmount: { textDecorationLine: 'line-through' },
   summary: { flexWrap: 'wrap', rowGap: 0 },
   title: { flexShrink: 1 },
 });

@@ -7,15 +7,19 @@ import { CardListSkeleton } from '../../components/feedback/CardListSkeleton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
+import { usePermission } from '../../contexts/AuthContext';
 import { useSaleList } from '../../hooks/useSales';
 import { getCustomerName } from '../../utils/getCustomerName';
+import { RegistrationSheet } from './RegistrationSheet';
 import { SaleCard } from './SaleCard';
 
 const FILTERS = ['awaiting', 'registered', 'all'];
 
-export const SaleListScreen = ({ route }) => {
+export const SaleListScreen = () => {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState(route.params?.filter ?? 'awaiting');
+  const canWrite = usePermission('writeProspects');
+  const [filter, setFilter] = useState('awaiting');
+  const [saleToRegister, setSaleToRegister] = useState(null);
   const query = useSaleList(filter === 'all' ? undefined : filter);
   const awaitingCount = useSaleList('awaiting').data?.pages[0].awaiting_registration_count;
 
@@ -26,7 +30,12 @@ export const SaleListScreen = ({ route }) => {
   }));
 
   const renderSale = (sale) => (
-    <SaleCard sale={sale} title={getCustomerName(sale.prospect_name)} caption={sale.title} />
+    <SaleCard
+      sale={sale}
+      title={getCustomerName(sale.prospect_name)}
+      caption={sale.title}
+      onRegister={canWrite && (() => setSaleToRegister(sale))}
+    />
   );
 
   return (
@@ -55,6 +64,9 @@ export const SaleListScreen = ({ route }) => {
           />
         }
       />
+      {saleToRegister && (
+        <RegistrationSheet sale={saleToRegister} onClose={() => setSaleToRegister(null)} />
+      )}
     </Screen>
   );
 };

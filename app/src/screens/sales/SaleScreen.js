@@ -2,16 +2,15 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../components/common/AppButton';
-import { CardListSkeleton } from '../../components/feedback/CardListSkeleton';
-import { QueryContent } from '../../components/feedback/QueryContent';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { VehicleFallbackScreen } from '../../components/vehicles/VehicleFallbackScreen';
 import { usePermission } from '../../contexts/AuthContext';
 import { useSale } from '../../hooks/useSales';
 import { getCustomerName } from '../../utils/getCustomerName';
 import { getQueryRecord } from '../../utils/getQueryRecord';
 import { describeCancellations } from '../pipeline/describeCancellations';
-import { buildHandoverParams } from './buildHandoverParams';
+import { buildHandoverParams } from './handover';
 import { HandoverOfferSheet } from './HandoverOfferSheet';
 import { RegistrationSheet } from './RegistrationSheet';
 import { SaleDetails } from './SaleDetails';
@@ -25,9 +24,11 @@ export const SaleScreen = ({ route, navigation }) => {
   const canWrite = usePermission('writeProspects');
   const query = useSale(saleId);
   const [isRegistering, setIsRegistering] = useState(false);
-
   const sale = getQueryRecord(query);
-  const isEditable = canWrite && sale?.voided_at === null;
+
+  if (!sale) return <VehicleFallbackScreen title={t('sales.sale')} query={query} />;
+
+  const isEditable = canWrite && !sale.voided_at;
   const openRegistration = () => setIsRegistering(true);
 
   const footer = isEditable && !sale.registered_at && (
@@ -39,20 +40,16 @@ export const SaleScreen = ({ route, navigation }) => {
   return (
     <ScrollScreen
       title={t('sales.sale')}
-      subtitle={sale && getCustomerName(sale.prospect_name)}
+      subtitle={getCustomerName(sale.prospect_name)}
       actions={isEditable && <SaleMenu sale={sale} onEditRegistration={openRegistration} />}
-      hero={sale && <SaleHero sale={sale} />}
+      hero={<SaleHero sale={sale} />}
       footer={footer}
       offlineBehaviour="blocked"
       onRefresh={query.refetch}
     >
-      <QueryContent query={query} skeleton={<CardListSkeleton cardCount={2} leading="vehicle" />}>
-        {() => <SaleDetails sale={sale} />}
-      </QueryContent>
-      {sale && isRegistering && (
-        <RegistrationSheet sale={sale} onClose={() => setIsRegistering(false)} />
-      )}
-      {sale && cancelled && (
+      <SaleDetails sale={sale} />
+      {isRegistering && <RegistrationSheet sale={sale} onClose={() => setIsRegistering(false)} />}
+      {cancelled && (
         <HandoverOfferSheet
           sale={sale}
           cancellationSummary={describeCancellations('closing.cancelled', cancelled)}

@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/common/AppText';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
-import { RowGroup } from '../../components/common/RowGroup';
-import { Section } from '../../components/layout/Section';
+import { RowSection } from '../../components/layout/RowSection';
 import { usePermission } from '../../contexts/AuthContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/joinDetails';
@@ -47,33 +46,31 @@ export const ProspectCarsSection = ({ prospect }) => {
     navigation.push(routeName, { prospect: pick(prospect, 'id', 'name') });
 
   return (
-    <Section title={t('stock.prospect.title')}>
-      <RowGroup>
-        {reservedCars.map((car) => (
-          <UsedCarRow key={car.id} car={car} subtitle={t('stock.statuses.reserved')}>
-            <AppText variant="label">{formatPrice(car.asking)}</AppText>
-          </UsedCarRow>
-        ))}
-        {tradeIns.map((car) => (
-          <TradeInRow key={car.id} car={car} />
-        ))}
-        {canAddCars && (
-          <ListRow
-            hasChevron
-            title={t('stock.addTradeIn')}
-            leading={<IconTile icon={ArrowLeftRight} tone="teal" />}
-            onPress={() => openForProspect('UsedCarArrival')}
-          />
-        )}
-        {canAddCars && (
-          <ListRow
-            hasChevron
-            title={t('stock.picker.title')}
-            leading={<IconTile icon={Car} tone="violet" />}
-            onPress={() => openForProspect('UsedCarPicker')}
-          />
-        )}
-      </RowGroup>
-    </Section>
+    <RowSection title={t('stock.prospect.title')}>
+      {reservedCars.map((car) => (
+        <UsedCarRow key={car.id} car={car} subtitle={t('stock.statuses.reserved')}>
+          <AppText variant="label">{formatPrice(car.asking)}</AppText>
+        </UsedCarRow>
+      ))}
+      {tradeIns.map((car) => (
+        <TradeInRow key={car.id} car={car} />
+      ))}
+      {canAddCars && (
+        <ListRow
+          hasChevron
+          title={t('stock.addTradeIn')}
+          leading={<IconTile icon={ArrowLeftRight} tone="teal" />}
+          onPress={() => openForProspect('UsedCarArrival')}
+        />
+      )}
+      {canAddCars && (
+        <ListRow
+          hasChevron
+          title={t('stock.picker.title')}
+          leading={<IconTile icon={Car} tone="violet" />}
+          onPress={() => openForProspect('UsedCarPicker')}
+        />
+      )}
+    </RowSection>
   );
 };

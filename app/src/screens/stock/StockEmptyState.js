@@ -15,7 +15,6 @@ export const StockEmptyState = ({ filters, statusOptions, addAction, onFiltersCh
         title={t(filters.search_text ? 'stock.list.noMatchingCars' : 'stock.list.noCars', {
           cars: t(`stock.list.cars.${filters.status}`),
         })}
-
         action={{
           label: t('stock.list.showCars', { cars: t(`stock.list.cars.${matchingOption.value}`) }),
           variant: 'secondary',

@@ -84,6 +84,7 @@ export const StockListScreen = () => {
           title={t('stock.tradeIn.chooseProspect')}
           status={null}
           onSelect={handleProspectSelect}
+          onCreate={() => openDetail('ProspectForm')}
           onClose={() => setIsChoosingProspect(false)}
         />
       )}

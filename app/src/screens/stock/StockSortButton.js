@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../components/common/RoundButton';
 import { OptionSheet } from '../../components/forms/OptionSheet';
+import { translateOptions } from '../../utils/translateOptions';
 
 export const StockSortButton = ({ value, onChange }) => {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export const StockSortButton = ({ value, onChange }) => {
       {isOpen && (
         <OptionSheet
           title={t('stock.list.sort')}
-          options={USED_CAR_SORTS.map((sort) => ({ value: sort, label: t(`stock.sorts.${sort}`) }))}
+          options={translateOptions(USED_CAR_SORTS, 'stock.sorts')}
           value={value}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}

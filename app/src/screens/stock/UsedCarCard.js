@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Column } from '../../components/layout/Column';
+import { VehicleHero } from '../../components/vehicles/VehicleHero';
 import { SPACING } from '../../constants/theme';
 import { useCurrentUser } from '../../contexts/AuthContext';
 import { useFormatMileage } from '../../hooks/useFormatMileage';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/joinDetails';
 import { StockAgeLabel } from './StockAgeLabel';
-import { UsedCarArtwork } from './UsedCarArtwork';
+import { UsedCarBadge } from './UsedCarBadge';
 
 export const UsedCarCard = ({ car, isSelected, onPress }) => {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export const UsedCarCard = ({ car, isSelected, onPress }) => {
 
   return (
     <Card isPadded={false} isSelected={isSelected} onPress={onPress} style={styles.card}>
-      <UsedCarArtwork car={car} style={styles.artwork} />
+      <VehicleHero car={car} badge={<UsedCarBadge car={car} />} style={styles.artwork} />
       <Column gap="xs" style={styles.text}>
         <View style={styles.heading}>
           <AppText variant="row" numberOfLines={2}>

@@ -31,7 +31,7 @@ const GridSkeleton = ({ columnCount }) => (
   </Skeleton>
 );
 
-/** The cars of a useUsedCarList `query`, in as many columns as fit.  */
+/** The cars of a useUsedCarList `query`, in as many columns as fit. */
 export const UsedCarGrid = ({ query, header, emptyState, selectedId, onCarPress }) => {
   const { paneWidth } = useLayout();
   const { fontScale } = useWindowDimensions();

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { canChangePeriod } from '@showlane/domain/fleet/bookingRules';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../../components/common/AppButton';
 import { ActionBar } from '../../../components/layout/ActionBar';
+import { CheckOutButton } from '../checkOut/CheckOutButton';
+import { ReturnButton } from '../checkOut/ReturnButton';
 import { ExtendBookingSheet } from './ExtendBookingSheet';
 import { NoShowButton } from './NoShowButton';
 
@@ -14,18 +15,17 @@ export const BookingActionBar = ({ booking, status }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isExtending, setIsExtending] = useState(false);
+  const isChangeable = canChangePeriod(booking);
 
-  const openScreen = (name) => navigation.navigate(name, { bookingId: booking.id });
+  const openBookingForm = () => navigation.navigate('BookingForm', { bookingId: booking.id });
 
   if (status === 'missed') {
     return (
       <ActionBar>
         <NoShowButton booking={booking} />
-        <AppButton
-          icon={CalendarClock}
-          label={t('fleet.rebook')}
-          onPress={() => openScreen('BookingForm')}
-        />
+        {isChangeable && (
+          <AppButton icon={CalendarClock} label={t('fleet.rebook')} onPress={openBookingForm} />
+        )}
       </ActionBar>
     );
   }
@@ -33,16 +33,10 @@ export const BookingActionBar = ({ booking, status }) => {
   if (status === 'booked') {
     return (
       <ActionBar>
-        <AppButton
-          label={t('fleet.reschedule')}
-          variant="secondary"
-          onPress={() => openScreen('BookingForm')}
-        />
-        <AppButton
-          icon={KeyRound}
-          label={t('fleet.checkOut.title')}
-          onPress={() => openScreen('BookingCheckOut')}
-        />
+        {isChangeable && (
+          <AppButton label={t('fleet.reschedule')} variant="secondary" onPress={openBookingForm} />
+        )}
+        <CheckOutButton booking={booking} />
       </ActionBar>
     );
   }
@@ -50,18 +44,14 @@ export const BookingActionBar = ({ booking, status }) => {
   return (
     <>
       <ActionBar>
-        {booking.is_customer_visible && (
+        {isChangeable && (
           <AppButton
             label={t('fleet.extend.label')}
             variant="secondary"
             onPress={() => setIsExtending(true)}
           />
         )}
-        <AppButton
-          icon={Undo2}
-          label={t('fleet.return.title')}
-          onPress={() => openScreen('BookingReturn')}
-        />
+        <ReturnButton booking={booking} />
       </ActionBar>
       {isExtending && (
         <ExtendBookingSheet booking={booking} onClose={() => setIsExtending(false)} />

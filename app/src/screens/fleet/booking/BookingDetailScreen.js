@@ -1,51 +1,21 @@
 import { getBookingStatus } from '@showlane/domain/fleet/fleetStatus';
-import upperFirst from 'lodash/upperFirst';
 import { useTranslation } from 'react-i18next';
-import { DetailRow } from '../../../components/common/DetailRow';
-import { RowGroup } from '../../../components/common/RowGroup';
-import { QueryFallback } from '../../../components/feedback/QueryFallback';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
-import { Section } from '../../../components/layout/Section';
 import { TwoColumns } from '../../../components/layout/TwoColumns';
+import { VehicleFallbackScreen } from '../../../components/vehicles/VehicleFallbackScreen';
+import { VehicleHero } from '../../../components/vehicles/VehicleHero';
 import { usePermission } from '../../../contexts/AuthContext';
 import { useBooking } from '../../../hooks/useBookings';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { getQueryRecord } from '../../../utils/getQueryRecord';
-import { getUserName } from '../../../utils/getUserName';
+import { FleetStatusBadge } from '../FleetStatusBadge';
 import { useFleetFormatters } from '../useFleetFormatters';
-import { VehicleHero } from '../VehicleHero';
 import { BookingActionBar } from './BookingActionBar';
+import { BookingDetailsSection } from './BookingDetailsSection';
 import { BookingMenu } from './BookingMenu';
 import { BookingNotice } from './BookingNotice';
-import { BookingParties } from './BookingParties';
-import { BookingReadings } from './BookingReadings';
-
-const BookingFacts = ({ booking }) => {
-  const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatters();
-
-  return (
-    <Section title={t('fleet.details')}>
-      <RowGroup>
-        <DetailRow
-          label={t('fleet.booking.start')}
-          value={upperFirst(formatDayAndTime(booking.start))}
-        />
-        <DetailRow
-          label={t('fleet.booking.end')}
-          value={upperFirst(formatDayAndTime(booking.end))}
-        />
-        <DetailRow label={t('fleet.booking.owner')} value={getUserName(booking.owner_name)} />
-        <DetailRow
-          label={t('fleet.licence.title')}
-          value={t(booking.licence_checked ? 'fleet.licence.checked' : 'fleet.licence.unchecked')}
-          valueColour={booking.licence_checked ? 'success' : 'warning'}
-        />
-      </RowGroup>
-    </Section>
-  );
-};
+import { CustomerAndCarSection } from './CustomerAndCarSection';
+import { ReadingsSection } from './ReadingsSection';
 
 export const BookingDetailScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -55,13 +25,7 @@ export const BookingDetailScreen = ({ route }) => {
   const query = useBooking(route.params.bookingId);
   const booking = getQueryRecord(query);
 
-  if (!booking) {
-    return (
-      <ScrollScreen title={t('fleet.booking.title')} offlineBehaviour="blocked">
-        <QueryFallback query={query} />
-      </ScrollScreen>
-    );
-  }
+  if (!booking) return <VehicleFallbackScreen title={t('fleet.booking.title')} query={query} />;
 
   const status = getBookingStatus(booking, now);
   const canChange = canWriteBookings && booking.is_customer_visible && booking.state === 'booked';
@@ -73,7 +37,7 @@ export const BookingDetailScreen = ({ route }) => {
       subtitle={formatPeriod(booking)}
       offlineBehaviour="blocked"
       actions={canChange && <BookingMenu booking={booking} />}
-      hero={<VehicleHero vehicle={booking.vehicle} status={status} />}
+      hero={<VehicleHero car={booking.vehicle} badge={<FleetStatusBadge status={status} />} />}
       footer={(canChange || canReturn) && <BookingActionBar booking={booking} status={status} />}
       onRefresh={query.refetch}
     >
@@ -81,11 +45,11 @@ export const BookingDetailScreen = ({ route }) => {
       <TwoColumns
         start={
           <>
-            <BookingParties booking={booking} isOverdue={status === 'overdue'} />
-            {booking.out_km !== null && <BookingReadings booking={booking} />}
+            <CustomerAndCarSection booking={booking} isOverdue={status === 'overdue'} />
+            {booking.out_km !== null && <ReadingsSection booking={booking} />}
           </>
         }
-        end={<BookingFacts booking={booking} />}
+        end={<BookingDetailsSection booking={booking} />}
       />
     </ScrollScreen>
   );

@@ -1,6 +1,10 @@
 import { getLocalDate } from '@showlane/domain/common/dates';
 import { findNextFreePeriod } from '@showlane/domain/fleet/bookingPeriods';
-import { arePeriodsOverlapping, isOpenBooking } from '@showlane/domain/fleet/bookingRules';
+import {
+  arePeriodsOverlapping,
+  getHeldPeriod,
+  isOpenBooking,
+} from '@showlane/domain/fleet/bookingRules';
 import { getStripRange } from '@showlane/domain/fleet/dayStrip';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
@@ -22,7 +26,7 @@ const TakenSlotRow = ({ booking, isOverlapping }) => {
   return (
     <View accessible>
       <AppText variant="label" colour={isOverlapping ? 'danger' : 'text'}>
-        {formatPeriod(booking)}
+        {formatPeriod(getHeldPeriod(booking))}
       </AppText>
       <AppText variant="caption" colour="secondary">
         {getBookingTitle(booking)}
@@ -31,7 +35,7 @@ const TakenSlotRow = ({ booking, isOverlapping }) => {
   );
 };
 
-/** What is already booked on the dates of `slot` for its car, with a way out of any overlap. */
+/** What is already booked on the dates of `slot` for its car, and the next free period on an overlap. */
 export const TakenSlots = ({ query, slot, now, onPeriodChange }) => {
   const { t } = useTranslation();
   const { formatPeriodBounds, timeZone } = useFleetFormatters();
@@ -41,7 +45,7 @@ export const TakenSlots = ({ query, slot, now, onPeriodChange }) => {
   const range = getStripRange({
     date: getLocalDate(slot.start, timeZone),
     timeZone,
-    periods: [...bookings, slot],
+    periods: [...bookings.map(getHeldPeriod), slot],
   });
   const freePeriod = findNextFreePeriod(bookings, slot);
   const { end: freeTime } = formatPeriodBounds({ start: slot.start, end: freePeriod.start });
@@ -63,7 +67,7 @@ export const TakenSlots = ({ query, slot, now, onPeriodChange }) => {
           <TakenSlotRow
             key={booking.id}
             booking={booking}
-            isOverlapping={arePeriodsOverlapping(booking, slot)}
+            isOverlapping={arePeriodsOverlapping(getHeldPeriod(booking), slot)}
           />
         ))}
         {freePeriod.start !== slot.start && (

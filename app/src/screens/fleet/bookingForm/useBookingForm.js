@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { buildCreateBookingSchema } from '@showlane/domain/fleet/bookingSchemas';
-import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../../contexts/AuthContext';
@@ -8,7 +7,9 @@ import { useToast } from '../../../contexts/ToastContext';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useCreateBooking, useUpdateBooking } from '../../../hooks/useBookings';
 import { useCalendarUpdate } from '../../../hooks/useCalendarUpdate';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecordId } from '../../../hooks/useRecordId';
+import { pickChangedValues } from '../../../utils/pickChangedValues';
 import { useBookingErrorText } from '../useBookingErrorText';
 
 function getCustomerValues({ booking, prospect }) {
@@ -26,27 +27,29 @@ export function useBookingForm({ booking, prospect, initialSlot }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const { formatPhone } = useFormatters();
   const updateCalendar = useCalendarUpdate();
   const showToast = useToast();
   const id = useRecordId();
   const { mutateAsync: createBooking } = useCreateBooking();
   const { mutateAsync: updateBooking } = useUpdateBooking(booking?.id);
-  const [defaultValues] = useState({
-    ...getCustomerValues({ booking, prospect }),
-    ...initialSlot,
-    licence_checked: booking?.licence_checked ?? false,
-  });
+  const [storedValues] = useState({ ...booking, ...getCustomerValues({ booking, prospect }) });
+  const { customer_phone: storedPhone } = storedValues;
 
-  function saveBooking(values) {
-    if (!booking) return createBooking({ ...values, id });
-
-    const storedValues = { ...booking, ...getCustomerValues({ booking }) };
-    return updateBooking(pickBy(values, (value, field) => value !== storedValues[field]));
-  }
+  const saveBooking = (values) =>
+    booking
+      ? updateBooking(pickChangedValues(values, storedValues))
+      : createBooking({ ...values, id });
 
   return useAppForm({
     schema: buildCreateBookingSchema(user.market.country),
-    defaultValues,
+    defaultValues: {
+      ...initialSlot,
+      prospect_id: storedValues.prospect_id,
+      customer_name: storedValues.customer_name,
+      customer_phone: storedPhone && formatPhone(storedPhone),
+      licence_checked: storedValues.licence_checked ?? false,
+    },
     onSubmit: saveBooking,
     describeSaveError: useBookingErrorText(),
     onSaved: ({ kind, owner_id: ownerId, prospect_id: prospectId }) => {

@@ -1,44 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_FUEL_LEVEL } from '@showlane/domain/fleet/bookingRules';
 import { checkOutSchema } from '@showlane/domain/fleet/bookingSchemas';
+import { mileageField } from '@showlane/domain/validation/wholeNumberFields';
 import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/feedback/Notice';
 import { FormLoader } from '../../../components/forms/FormLoader';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { MileageField } from '../../../components/forms/MileageField';
 import { useToast } from '../../../contexts/ToastContext';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useBooking, useCheckOutBooking } from '../../../hooks/useBookings';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { getBookingTitle } from '../fleetTitles';
 import { LicenceField } from '../LicenceField';
-import { MileageField } from '../MileageField';
 import { useBookingErrorText } from '../useBookingErrorText';
 import { useFleetFormatters } from '../useFleetFormatters';
 import { BookingSummary } from './BookingSummary';
+import { CheckOutWarning } from './CheckOutWarning';
 import { FuelField } from './FuelField';
-
-const CheckOutWarning = ({ booking }) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatDayAndTime, getDayOffset } = useFormatters();
-  const { vehicle } = booking;
-
-  if (booking.state !== 'booked') return null;
-  if (vehicle.status !== 'available') {
-    const action = {
-      label: t('fleet.checkOut.viewCar'),
-      onPress: () => navigation.push('VehicleDetail', { vehicleId: vehicle.id }),
-    };
-    return <Notice message={t(`fleet.checkOut.unavailable.${vehicle.status}`)} action={action} />;
-  }
-  if (getDayOffset(booking.start) > 0) {
-    return (
-      <Notice message={t('fleet.checkOut.early', { time: formatDayAndTime(booking.start) })} />
-    );
-  }
-  return null;
-};
 
 const CheckOutForm = ({ booking }) => {
   const { t } = useTranslation();
@@ -63,7 +42,8 @@ const CheckOutForm = ({ booking }) => {
       navigation.goBack();
     },
   });
-  const { resetField } = form;
+  const { control, resetField } = form;
+  const { data: enteredKm } = mileageField.safeParse(useWatch({ control, name: 'out_km' }));
 
   // The car can be returned while this form is open, which changes the readings it starts from.
   useEffect(() => {
@@ -79,14 +59,16 @@ const CheckOutForm = ({ booking }) => {
       submitLabel={t('fleet.checkOut.confirm')}
     >
       <BookingSummary booking={booking} />
-      <CheckOutWarning booking={booking} />
-      <LicenceField control={form.control} hint={t('fleet.licence.checkOutHint')} />
+      {booking.state === 'booked' && <CheckOutWarning booking={booking} />}
+      <LicenceField control={control} hint={t('fleet.licence.checkOutHint')} />
       <MileageField
-        control={form.control}
+        control={control}
         name="out_km"
-        hint={t('fleet.checkOut.mileageHint', { distance: formatMileage(lastMileage) })}
+        hint={t(`fleet.checkOut.${enteredKm < lastMileage ? 'lowMileageHint' : 'mileageHint'}`, {
+          distance: formatMileage(lastMileage),
+        })}
       />
-      <FuelField control={form.control} name="fuel_out" />
+      <FuelField control={control} name="fuel_out" />
     </FormScreen>
   );
 };

@@ -4,8 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/feedback/Notice';
 import { SelectField } from '../../../components/forms/SelectField';
+import { VehicleGridField } from '../../../components/vehicles/VehicleGridField';
 import { FleetVehicleImage } from '../FleetVehicleImage';
-import { VehicleTileField } from '../VehicleTileField';
 
 // An edited vehicle's own model comes first, even if it has left the catalogue.
 function listModels(catalogue, vehicle) {
@@ -48,7 +48,7 @@ export const ModelAndColourFields = ({ form, catalogue, vehicle }) => {
 
   return (
     <>
-      <VehicleTileField
+      <VehicleGridField
         control={control}
         name="model_id"
         label={t('fleet.vehicle.model')}

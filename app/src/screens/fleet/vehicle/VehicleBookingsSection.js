@@ -10,6 +10,7 @@ import { EmptyCard } from '../../../components/feedback/EmptyCard';
 import { QueryFallback } from '../../../components/feedback/QueryFallback';
 import { Section } from '../../../components/layout/Section';
 import { listPageItems } from '../../../services/api/paging';
+import { BookingAvatar } from '../BookingAvatar';
 import { CallCustomerButton } from '../CallCustomerButton';
 import { FleetStatusBadge } from '../FleetStatusBadge';
 import { getBookingTitle } from '../fleetTitles';
@@ -26,6 +27,7 @@ const BookingRow = ({ booking, now }) => {
   const rowProps = {
     title: getBookingTitle(booking),
     subtitle: formatPeriod(booking),
+    leading: <BookingAvatar booking={booking} />,
     onPress: () => navigation.push('BookingDetail', { bookingId: booking.id }),
   };
 

@@ -5,18 +5,19 @@ import {
   VEHICLE_KINDS,
 } from '@showlane/domain/fleet/vehicleSchemas';
 import pick from 'lodash/pick';
-import pickBy from 'lodash/pickBy';
 import CarFront from 'lucide-react-native/icons/car-front';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { MileageField } from '../../../components/forms/MileageField';
 import { TextField } from '../../../components/forms/TextField';
 import { useToast } from '../../../contexts/ToastContext';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useRecordId } from '../../../hooks/useRecordId';
 import { useCreateVehicle, useUpdateVehicle } from '../../../hooks/useVehicles';
-import { MileageField } from '../MileageField';
+import { pickChangedValues } from '../../../utils/pickChangedValues';
+import { translateOptions } from '../../../utils/translateOptions';
 import { ModelAndColourFields } from './ModelAndColourFields';
 
 const EMPTY_VALUES = {
@@ -43,7 +44,7 @@ export const VehicleForm = ({ title, catalogue, vehicle, kind }) => {
     defaultValues,
     onSubmit: (values) =>
       vehicle
-        ? updateVehicle(pickBy(values, (value, field) => value !== defaultValues[field]))
+        ? updateVehicle(pickChangedValues(values, defaultValues))
         : createVehicle({ ...values, id }),
     onSaved: () => {
       showToast(t('fleet.vehicle.saved'));
@@ -59,7 +60,7 @@ export const VehicleForm = ({ title, catalogue, vehicle, kind }) => {
         control={control}
         name="kind"
         label={t('fleet.vehicle.kind')}
-        options={VEHICLE_KINDS.map((value) => ({ value, label: t(`fleet.kinds.${value}`) }))}
+        options={translateOptions(VEHICLE_KINDS, 'fleet.kinds')}
       />
       <ModelAndColourFields form={form} catalogue={catalogue} vehicle={vehicle} />
       <TextField

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '../../../components/common/DetailRow';
-import { RowGroup } from '../../../components/common/RowGroup';
-import { Section } from '../../../components/layout/Section';
+import { RowSection } from '../../../components/layout/RowSection';
 import { useCurrentUser } from '../../../contexts/AuthContext';
 import { useFormatMileage } from '../../../hooks/useFormatMileage';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -25,13 +24,11 @@ export const CarDetailsSection = ({ car }) => {
   };
 
   return (
-    <Section title={t('stock.detail.details')}>
-      <RowGroup>
-        {Object.entries(textByField).map(
-          ([field, text]) =>
-            text && <DetailRow key={field} label={t(`stock.fields.${field}`)} value={text} />,
-        )}
-      </RowGroup>
-    </Section>
+    <RowSection title={t('stock.detail.details')}>
+      {Object.entries(textByField).map(
+        ([field, text]) =>
+          text && <DetailRow key={field} label={t(`stock.fields.${field}`)} value={text} />,
+      )}
+    </RowSection>
   );
 };

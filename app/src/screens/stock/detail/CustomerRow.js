@@ -1,22 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/common/Avatar';
+import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
+import { useCurrentUser } from '../../../contexts/AuthContext';
 import { getCustomerName } from '../../../utils/getCustomerName';
 import { getUserName } from '../../../utils/getUserName';
 
 /** Opens the customer. When `prospectId` is null they are a colleague's, who is named instead. */
-export const CustomerRow = ({ prospectId, prospectName, ownerName, tone }) => {
+export const CustomerRow = ({ prospectId, prospectName, ownerId, ownerName, tone }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const salespersonName = getUserName(ownerName);
+  const isOwnCustomer = useCurrentUser().id === ownerId;
+  const ownerText = isOwnCustomer
+    ? t('stock.detail.ownCustomer')
+    : t('stock.detail.customerOf', { name: getUserName(ownerName) });
 
   if (!prospectId) {
     return (
       <ListRow
-        title={salespersonName}
-        subtitle={t('stock.detail.colleaguesCustomer')}
-        leading={<Avatar name={salespersonName} />}
+        title={ownerText}
+        subtitle={t('stock.detail.hiddenCustomer')}
+        leading={<IconTile icon={Lock} isRound />}
       />
     );
   }
@@ -24,7 +30,7 @@ export const CustomerRow = ({ prospectId, prospectName, ownerName, tone }) => {
     <ListRow
       hasChevron
       title={getCustomerName(prospectName)}
-      subtitle={t('stock.detail.customerOf', { name: salespersonName })}
+      subtitle={ownerText}
       leading={<Avatar name={getCustomerName(prospectName)} tone={tone} />}
       onPress={() => navigation.push('ProspectDetail', { prospectId })}
     />

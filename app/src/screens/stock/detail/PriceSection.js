@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { DetailRow } from '../../../components/common/DetailRow';
-import { RowGroup } from '../../../components/common/RowGroup';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
-import { Section } from '../../../components/layout/Section';
+import { RowSection } from '../../../components/layout/RowSection';
 import { SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { StockAgeLabel } from '../StockAgeLabel';
@@ -18,33 +17,31 @@ export const PriceSection = ({ car }) => {
   const margin = car.status !== 'sold' && calculateMargin(car);
 
   return (
-    <Section title={t('stock.detail.price')}>
-      <RowGroup>
-        <Row justify="space-between" style={styles.asking}>
-          <Column gap="xs">
-            <AppText variant="row">{t('stock.fields.asking')}</AppText>
-            <StockAgeLabel car={car} />
-          </Column>
-          {car.asking ? (
-            <AppText variant="figure" colour={isForSale(car) ? 'accentText' : 'text'}>
-              {formatPrice(car.asking)}
-            </AppText>
-          ) : (
-            <AppText colour="secondary">{t('stock.notPriced')}</AppText>
-          )}
-        </Row>
-        {car.appraisal && (
-          <DetailRow label={t('stock.fields.appraisal')} value={formatPrice(car.appraisal)} />
+    <RowSection title={t('stock.detail.price')}>
+      <Row justify="space-between" style={styles.asking}>
+        <Column gap="xs">
+          <AppText variant="row">{t('stock.fields.asking')}</AppText>
+          <StockAgeLabel car={car} />
+        </Column>
+        {car.asking ? (
+          <AppText variant="figure" colour={isForSale(car) ? 'accentText' : 'text'}>
+            {formatPrice(car.asking)}
+          </AppText>
+        ) : (
+          <AppText colour="secondary">{t('stock.notPriced')}</AppText>
         )}
-        {margin && (
-          <DetailRow
-            label={t('stock.detail.margin')}
-            value={formatPrice(margin)}
-            valueColour={Number(margin) < 0 ? 'danger' : 'success'}
-          />
-        )}
-      </RowGroup>
-    </Section>
+      </Row>
+      {car.appraisal && (
+        <DetailRow label={t('stock.fields.appraisal')} value={formatPrice(car.appraisal)} />
+      )}
+      {margin && (
+        <DetailRow
+          label={t('stock.detail.margin')}
+          value={formatPrice(margin)}
+          valueColour={Number(margin) < 0 ? 'danger' : 'success'}
+        />
+      )}
+    </RowSection>
   );
 };
 

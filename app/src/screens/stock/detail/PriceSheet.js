@@ -17,7 +17,8 @@ import { useFormatMileage } from '../../../hooks/useFormatMileage';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSaveUsedCarEdits } from '../../../hooks/useUsedCars';
 import { joinDetails } from '../../../utils/joinDetails';
-import { PriceField, toAmountText } from '../PriceField';
+import { toAmountText } from '../../../utils/toAmountText';
+import { PriceField } from '../PriceField';
 
 const FORM_BY_PURPOSE = {
   appraisal: { schema: appraisalSchema },

@@ -16,6 +16,7 @@ export const ReservationSection = ({ car }) => {
           <CustomerRow
             prospectId={car.reserved_prospect_id}
             prospectName={car.reserved_prospect_name}
+            ownerId={car.reserved_owner_id}
             ownerName={car.reserved_owner_name}
             tone="violet"
           />

@@ -3,8 +3,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
-import { RowGroup } from '../../../components/common/RowGroup';
-import { Section } from '../../../components/layout/Section';
+import { RowSection } from '../../../components/layout/RowSection';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getCustomerName } from '../../../utils/getCustomerName';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -17,19 +16,19 @@ export const SaleHistorySection = ({ car }) => {
   if (car.sales.length === 0) return null;
 
   return (
-    <Section title={t(car.status === 'sold' ? 'stock.detail.sales' : 'stock.detail.earlierSales')}>
-      <RowGroup>
-        {car.sales.map((sale) => (
-          <ListRow
-            key={sale.id}
-            hasChevron
-            title={getCustomerName(sale.prospect_name)}
-            subtitle={joinDetails(formatShortDate(sale.sold_at), formatPrice(sale.amount))}
-            leading={<IconTile icon={Trophy} tone="success" isRound />}
-            onPress={() => navigation.push('ProspectDetail', { prospectId: sale.prospect_id })}
-          />
-        ))}
-      </RowGroup>
-    </Section>
+    <RowSection
+      title={t(car.status === 'sold' ? 'stock.detail.sales' : 'stock.detail.earlierSales')}
+    >
+      {car.sales.map((sale) => (
+        <ListRow
+          key={sale.id}
+          hasChevron
+          title={getCustomerName(sale.prospect_name)}
+          subtitle={joinDetails(formatShortDate(sale.sold_at), formatPrice(sale.amount))}
+          leading={<IconTile icon={Trophy} tone="success" isRound />}
+          onPress={() => navigation.push('ProspectDetail', { prospectId: sale.prospect_id })}
+        />
+      ))}
+    </RowSection>
   );
 };

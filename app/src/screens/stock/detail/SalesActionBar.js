@@ -12,7 +12,7 @@ import { ProspectPickerSheet } from '../../../components/prospects/ProspectPicke
 import { useCurrentUser, usePermission } from '../../../contexts/AuthContext';
 import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { useReleaseUsedCar, useReserveUsedCar } from '../../../hooks/useUsedCars';
-import { useOutcomeToast } from './useOutcomeToast';
+import { useToastCallbacks } from './useToastCallbacks';
 
 /** Quotes, reserves and releases a car that is for sale. It asks who for, unless given `prospect`. */
 export const SalesActionBar = ({ car, prospect }) => {
@@ -20,7 +20,7 @@ export const SalesActionBar = ({ car, prospect }) => {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const canSell = usePermission('writeProspects');
-  const toastOutcome = useOutcomeToast();
+  const buildToastCallbacks = useToastCallbacks();
   const reservation = useReserveUsedCar(car.id);
   const release = useReleaseUsedCar(car.id);
   const confirmRelease = useConfirmedMutation(release);
@@ -30,7 +30,7 @@ export const SalesActionBar = ({ car, prospect }) => {
     navigation.navigate('QuoteReview', { prospectId: id, usedCarId: car.id });
 
   const reserveCar = ({ id, name }) =>
-    reservation.mutate(id, toastOutcome(t('stock.reservation.reserved', { name })));
+    reservation.mutate(id, buildToastCallbacks(t('stock.reservation.reserved', { name })));
 
   const runForProspect = (title, onSelect) =>
     prospect ? onSelect(prospect) : setPendingAction({ title, onSelect });
@@ -89,7 +89,6 @@ export const SalesActionBar = ({ car, prospect }) => {
         <ProspectPickerSheet
           {...pendingAction}
           subtitle={getUsedCarTitle(car)}
-
           onClose={() => setPendingAction(null)}
         />
       )}

@@ -15,24 +15,25 @@ import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useUpdateUsedCar } from '../../../hooks/useUsedCars';
 import { CustomerRow } from './CustomerRow';
-import { useOutcomeToast } from './useOutcomeToast';
+import { useToastCallbacks } from './useToastCallbacks';
 
-export const TradeInSection = ({ car, onOfferPress }) => {
+/** `isForBuyer` hides an unlinked car's section, where a link could be mistaken for a reservation. */
+export const TradeInSection = ({ car, isForBuyer, onOfferPress }) => {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const user = useCurrentUser();
-  const toastOutcome = useOutcomeToast();
+  const buildToastCallbacks = useToastCallbacks();
   const update = useUpdateUsedCar(car.id);
   const confirmUpdate = useConfirmedMutation(update);
   const [isChoosingProspect, setIsChoosingProspect] = useState(false);
   const isLinked = Boolean(car.trade_in_owner_id);
   const canChange = canChangeTradeIn(user, car) && car.status !== 'sold';
-  if (!isLinked && !canChange) return null;
+  if (!isLinked && (isForBuyer || !canChange)) return null;
 
   const handleLink = (prospect) =>
     update.mutate(
       { trade_in_prospect_id: prospect.id },
-      toastOutcome(t('stock.tradeIn.linked', { name: prospect.name })),
+      buildToastCallbacks(t('stock.tradeIn.linked', { name: prospect.name })),
     );
 
   const handleUnlink = () =>
@@ -58,6 +59,7 @@ export const TradeInSection = ({ car, onOfferPress }) => {
           <CustomerRow
             prospectId={car.trade_in_prospect_id}
             prospectName={car.trade_in_prospect_name}
+            ownerId={car.trade_in_owner_id}
             ownerName={car.trade_in_owner_name}
             tone="teal"
           />

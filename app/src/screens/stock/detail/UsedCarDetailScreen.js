@@ -1,21 +1,22 @@
 import { getUsedCarTitle } from '@showlane/domain/stock/getUsedCarTitle';
 import { canEditCarDetails } from '@showlane/domain/stock/usedCarAccess';
 import { isForSale } from '@showlane/domain/stock/usedCarStatus';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../../components/common/RoundButton';
-import { QueryFallback } from '../../../components/feedback/QueryFallback';
-import { Skeleton } from '../../../components/feedback/Skeleton';
-import { SkeletonBlock } from '../../../components/feedback/SkeletonBlock';
+import { Notice } from '../../../components/feedback/Notice';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { TwoColumns } from '../../../components/layout/TwoColumns';
-import { useCurrentUser } from '../../../contexts/AuthContext';
+import { VehicleFallbackScreen } from '../../../components/vehicles/VehicleFallbackScreen';
+import { VehicleHero } from '../../../components/vehicles/VehicleHero';
+import { useCurrentUser, usePermission } from '../../../contexts/AuthContext';
 import { useFormatMileage } from '../../../hooks/useFormatMileage';
 import { useUsedCar } from '../../../hooks/useUsedCars';
 import { getQueryRecord } from '../../../utils/getQueryRecord';
-import { UsedCarArtwork } from '../UsedCarArtwork';
+import { UsedCarBadge } from '../UsedCarBadge';
 import { CarDetailsSection } from './CarDetailsSection';
 import { PriceSection } from './PriceSection';
 import { PriceSheet } from './PriceSheet';
@@ -26,33 +27,19 @@ import { StockActionBar } from './StockActionBar';
 import { TradeInSection } from './TradeInSection';
 import { useShareListing } from './useShareListing';
 
-const DetailSkeleton = () => (
-  <Skeleton>
-    <SkeletonBlock height={170} radius="card" />
-    <SkeletonBlock height={90} radius="card" />
-    <SkeletonBlock width="30%" height={20} />
-    <SkeletonBlock height={220} radius="card" />
-  </Skeleton>
-);
-
 /** With `route.params.prospect`, `{ id, name }`, Reserve and Quote are for that prospect. */
 export const UsedCarDetailScreen = ({ navigation, route }) => {
   const { usedCarId, prospect } = route.params;
   const { t } = useTranslation();
   const formatMileage = useFormatMileage();
   const user = useCurrentUser();
+  const canManageStock = usePermission('manageStock');
   const shareListing = useShareListing();
   const [pricePurpose, setPricePurpose] = useState(null);
   const query = useUsedCar(usedCarId);
   const car = getQueryRecord(query);
 
-  if (!car) {
-    return (
-      <ScrollScreen title={t('stock.detail.title')}>
-        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
-      </ScrollScreen>
-    );
-  }
+  if (!car) return <VehicleFallbackScreen title={t('stock.detail.title')} query={query} />;
 
   return (
     <ScrollScreen
@@ -78,7 +65,7 @@ export const UsedCarDetailScreen = ({ navigation, route }) => {
           )}
         </>
       }
-      hero={<UsedCarArtwork car={car} />}
+      hero={<VehicleHero car={car} badge={<UsedCarBadge car={car} />} />}
       footer={
         isForSale(car) ? (
           <SalesActionBar car={car} prospect={prospect} />
@@ -88,13 +75,20 @@ export const UsedCarDetailScreen = ({ navigation, route }) => {
       }
       onRefresh={query.refetch}
     >
+      {car.is_awaiting_appraisal && !canManageStock && (
+        <Notice icon={Hourglass} message={t('stock.detail.awaitingAppraisal')} />
+      )}
       <TwoColumns
         start={
           <>
             <PriceSection car={car} />
             <ReservationSection car={car} />
             <SaleHistorySection car={car} />
-            <TradeInSection car={car} onOfferPress={() => setPricePurpose('offer')} />
+            <TradeInSection
+              car={car}
+              isForBuyer={Boolean(prospect)}
+              onOfferPress={() => setPricePurpose('offer')}
+            />
           </>
         }
         end={<CarDetailsSection car={car} />}

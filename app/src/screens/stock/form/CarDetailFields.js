@@ -1,7 +1,7 @@
 import { MAX_CAR_NAME_LENGTH } from '@showlane/domain/stock/usedCarSchemas';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
+import { MileageField } from '../../../components/forms/MileageField';
 import { TextField } from '../../../components/forms/TextField';
 import { Row } from '../../../components/layout/Row';
 import { BodyStyleField } from './BodyStyleField';
@@ -31,12 +31,7 @@ export const CarDetailFields = ({ control }) => {
       </Row>
       <Row align="flex-start">
         <TextField {...getFieldProps('year')} inputMode="numeric" maxLength={YEAR_LENGTH} />
-        <TextField
-          {...getFieldProps('mileage_km')}
-          inputMode="numeric"
-          returnKeyType="done"
-          accessory={<AppText colour="secondary">{t('units.kilometresSymbol')}</AppText>}
-        />
+        <MileageField {...getFieldProps('mileage_km')} icon={null} />
       </Row>
       <BodyStyleField control={control} />
       <PaintField control={control} />

@@ -1,19 +1,27 @@
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/common/Touchable';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { TOUCH_TARGET_SIZE } from '../../../constants/layout';
 import { COLOURS, RADIUS, SPACING } from '../../../constants/theme';
+import { useServices } from '../../../contexts/ServicesContext';
 import { useColours } from '../../../contexts/ThemeContext';
 import { joinDetails } from '../../../utils/joinDetails';
 import { getColourName, PAINT_COLOURS } from '../paintColours';
-import { useOptionalChoice } from './useOptionalChoice';
 
+/** Pressing the selected colour clears it. */
 export const PaintField = ({ control }) => {
   const { t } = useTranslation();
   const { accent, border } = useColours();
-  const { value, getOptionProps } = useOptionalChoice({ control, name: 'colour_hex' });
+  const { haptics } = useServices();
+  const { value, onChange } = useController({ control, name: 'colour_hex' }).field;
   const label = t('stock.fields.colour_hex');
+
+  const handlePress = (colourHex) => {
+    haptics.signalSelection();
+    onChange(colourHex === value ? null : colourHex);
+  };
 
   return (
     <FieldFrame label={joinDetails(label, getColourName(value))}>
@@ -21,9 +29,11 @@ export const PaintField = ({ control }) => {
         {Object.values(PAINT_COLOURS).map((colourHex) => (
           <Touchable
             key={colourHex}
+            role="radio"
+            aria-checked={colourHex === value}
             aria-label={getColourName(colourHex)}
             style={[styles.ring, colourHex === value && { borderColor: accent }]}
-            {...getOptionProps(colourHex)}
+            onPress={() => handlePress(colourHex)}
           >
             <View style={[styles.swatch, { backgroundColor: colourHex, borderColor: border }]} />
           </Touchable>

@@ -2,6 +2,7 @@ import { isForSale } from '@showlane/domain/stock/usedCarStatus';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
+import { translateOptions } from '../../../utils/translateOptions';
 import { PriceField } from '../PriceField';
 
 /** The fields that only used-car staff and managers set. `statuses` are the ones to offer. */
@@ -17,7 +18,7 @@ export const StockTermFields = ({ control, statuses }) => {
           name="status"
           label={t('stock.fields.status')}
           hint={t(`stock.statusHints.${status}`)}
-          options={statuses.map((value) => ({ value, label: t(`stock.statuses.${value}`) }))}
+          options={translateOptions(statuses, 'stock.statuses')}
         />
       )}
       <PriceField control={control} name="appraisal" placeholder={t('common.optional')} />

@@ -9,7 +9,7 @@ import { usePermission } from '../../../contexts/AuthContext';
 import { useToast } from '../../../contexts/ToastContext';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useSaveUsedCarEdits, useUsedCar } from '../../../hooks/useUsedCars';
-import { toAmountText } from '../PriceField';
+import { toAmountText } from '../../../utils/toAmountText';
 import { CarDetailFields } from './CarDetailFields';
 import { StockTermFields } from './StockTermFields';
 import { VinField } from './VinField';

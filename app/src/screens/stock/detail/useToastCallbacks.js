@@ -1,8 +1,8 @@
 import { useToast } from '../../../contexts/ToastContext';
 import { describeError } from '../../../utils/describeError';
 
-/** Returns `toastOutcome(successMessage)`, which builds the callbacks for a mutation's `mutate`. */
-export function useOutcomeToast() {
+/** Returns `buildToastCallbacks(successMessage)`, for the options of a mutation's `mutate`. */
+export function useToastCallbacks() {
   const showToast = useToast();
   return (successMessage) => ({
     onSuccess: () => showToast(successMessage),

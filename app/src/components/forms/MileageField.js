@@ -1,7 +1,7 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/common/AppText';
-import { TextField } from '../../components/forms/TextField';
+import { AppText } from '../common/AppText';
+import { TextField } from './TextField';
 
 export const MileageField = (fieldProps) => {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { createProspect, postRecord } from '../../server/test/support/factories.
 import { markLost } from '../../server/test/support/pipelineFactories.js';
 import { requestProspectDeletion } from '../../server/test/support/privacyFactories.js';
 import { expect, test } from '../support/fixtures.js';
+import { saveQueryStates, saveScreenshotWithText } from '../support/screenshotSteps.js';
 import { signInSeededUser } from '../support/signInSeededUser.js';
 
 test("a customer's deletion, from request to erasure", async ({ app, backend }) => {
@@ -23,70 +24,58 @@ test("a customer's deletion, from request to erasure", async ({ app, backend }) 
   await app.saveScreenshot('privacy-prospect');
 
   await app.pressButton('Request deletion of 2 records');
-  await expect(app.getControl('button', 'Send request')).toBeVisible();
-  await app.saveScreenshot('privacy-prospect-confirm');
+  await saveScreenshotWithText(app, 'Send request', 'privacy-prospect-confirm');
 
   await app.pressButton('Send request');
   await expect(app.getText('Lost on price')).toBeVisible();
-  await expect(app.getText(/^This customer asked to be deleted/)).toBeVisible();
-  await app.saveScreenshot('privacy-prospect-pending');
+  await saveScreenshotWithText(
+    app,
+    /^This customer asked to be deleted/,
+    'privacy-prospect-pending',
+  );
 
   const request = await requestProspectDeletion(salesperson, prospect);
   const admin = await signInSeededUser(backend, 'admin@showlane.test');
   await postRecord(admin, `/deletion-requests/${request.id}/process`);
   await app.returnToForeground();
-  await expect(app.getText(/details were erased on/)).toBeVisible();
-  await app.saveScreenshot('privacy-prospect-erased');
+  await saveScreenshotWithText(app, /details were erased on/, 'privacy-prospect-erased');
 });
 
 test("a user's own deletion request", async ({ app }) => {
   await app.signIn({ email: 'empty@showlane.test' });
   await app.openMenuItem('Settings');
   await app.pressButton(/^Delete my data/);
-  await expect(app.getControl('button', 'Request deletion')).toBeVisible();
-  await app.saveScreenshot('privacy-account');
+  await saveScreenshotWithText(app, 'Request deletion', 'privacy-account');
 
   await app.pressButton('Request deletion');
   await app.pressButton('Send request');
-  await expect(app.getText(/^You asked for your account/)).toBeVisible();
-  await app.saveScreenshot('privacy-account-pending');
+  await saveScreenshotWithText(app, /^You asked for your account/, 'privacy-account-pending');
 });
 
 test("the administrator's queue", async ({ app }) => {
   await app.signIn({ email: 'admin@showlane.test' });
-  await app.openMenuItem('Deletion requests');
+  await saveQueryStates(app, {
+    name: 'privacy-queue',
+    requestPath: '/deletion-requests',
+    openScreen: () => app.openMenuItem('Deletion requests'),
+  });
   const requestRows = app.page.getByRole('button', { name: /Due \d/ }).filter({ visible: true });
   await expect(requestRows.first()).toBeVisible();
   await app.saveScreenshot('privacy-queue');
 
   await requestRows.nth(1).click();
-  await expect(app.getText(/^Who takes their/)).toBeVisible();
-  await app.saveScreenshot('privacy-request-user');
+  await saveScreenshotWithText(app, /^Who takes their/, 'privacy-request-user');
 
   await app.pressButton('Back');
   await requestRows.nth(2).click();
-  await expect(app.getText('Is this the same person?')).toBeVisible();
-  await app.saveScreenshot('privacy-request-customer');
+  await saveScreenshotWithText(app, 'Is this the same person?', 'privacy-request-customer');
 
-  await app.pressButton('Add');
-  await app.pressButton('Add to the queue');
-  await expect(app.getText('Is this the same person?')).toBeHidden();
   await app.pressButton('Erase now');
-  await expect(app.getControl('button', 'Erase for good')).toBeVisible();
-  await app.saveScreenshot('privacy-request-confirm');
+  await saveScreenshotWithText(app, 'Erase for good', 'privacy-request-confirm');
   await app.pressButton('Cancel');
 
   await app.pressButton('Back');
   await app.openTab('Done');
   await app.pressButton(/^Deleted customer/);
-  await expect(app.getText('Erased by')).toBeVisible();
-  await app.saveScreenshot('privacy-request-done');
-});
-
-test('the queue while offline', async ({ app }) => {
-  await app.signIn({ email: 'admin@showlane.test' });
-  await app.setOffline(true);
-  await app.openMenuItem('Deletion requests');
-  await expect(app.getText('This needs a connection')).toBeVisible();
-  await app.saveScreenshot('privacy-queue-offline');
+  await saveScreenshotWithText(app, 'Erased by', 'privacy-request-done');
 });

@@ -1,5 +1,14 @@
 import { expect } from './fixtures.js';
 
+export const LONG_NAMED_CAR = {
+  make: 'Mercedes-Benz',
+  model: 'AMG GT Black Series Project One Edition',
+  body_style: 'coupe',
+  colour_hex: '#E06A1F',
+  appraisal: '1250000',
+  asking: '1416362.50',
+};
+
 /** Types the details of a Golf into the car form. */
 export async function fillCarDetails(app, vin) {
   await app.fillField('VIN', vin);

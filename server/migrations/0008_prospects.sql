@@ -69,7 +69,11 @@ ALTER TABLE prospects SET (
 CREATE INDEX prospects_owner_list ON prospects (owner_id, created_at, id)
   INCLUDE (dealer_id, status, source, search_text, duplicate_of_id, closed_at, erased_at);
 CREATE INDEX prospects_dealer_list ON prospects (dealer_id, created_at, id)
-  INCLUDE (status, source, search_text, duplicate_of_id, closed_at, erased_at);
+  INCLUDE (
+    status, source, search_text, duplicate_of_id, closed_at, erased_at,
+    -- For metric_created_prospects.
+    first_owner_id, first_contacted_at, last_open_status
+  );
 CREATE INDEX prospects_national_list ON prospects (created_at, id)
   INCLUDE (dealer_id, status, source, search_text, duplicate_of_id, closed_at, erased_at);
 

@@ -29,6 +29,8 @@ ALTER TABLE activities SET (
 
 CREATE INDEX ON activities (prospect_id, due_at);
 CREATE INDEX ON activities (owner_id, due_at, id);
+CREATE INDEX ON activities (dealer_id, due_at, id);
+CREATE INDEX ON activities (due_at, id);
 CREATE INDEX ON activities (owner_id, due_at) WHERE done_at IS NULL AND cancelled_at IS NULL;
 
 CREATE TRIGGER set_updated_at BEFORE UPDATE ON activities

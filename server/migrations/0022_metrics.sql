@@ -7,6 +7,7 @@
 -- Closing a duplicate moves its activities, quotes and bookings, so only the views over prospects
 -- have to exclude duplicates.
 
+-- Its index is prospects_dealer_list.
 CREATE VIEW metric_created_prospects WITH (security_invoker) AS
 SELECT
   dealer_id, first_owner_id AS user_id, created_at AS occurred_at, id AS prospect_id,
@@ -16,10 +17,6 @@ SELECT
   greatest(date_part('epoch', first_contacted_at - created_at) / 60, 0)::integer AS contact_delay_minutes
 FROM prospects
 WHERE duplicate_of_id IS NULL;
-
-CREATE INDEX prospects_created_metrics ON prospects (dealer_id, created_at)
-  INCLUDE (id, first_owner_id, first_contacted_at, status, last_open_status)
-  WHERE duplicate_of_id IS NULL;
 
 CREATE VIEW metric_won_prospects WITH (security_invoker) AS
 SELECT

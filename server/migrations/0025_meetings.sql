@@ -11,6 +11,7 @@ CREATE TABLE meeting_notes (
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   UNIQUE (dealer_id, date)
 );
+CREATE INDEX ON meeting_notes (date, id);
 
 -- An action has its own row because it outlives its meeting, and its owner may update only it.
 CREATE TABLE meeting_actions (

@@ -18,6 +18,7 @@ CREATE TABLE improvement_flags (
   CHECK ((state = 'done') = (done_at IS NOT NULL))
 );
 CREATE INDEX ON improvement_flags (state, created_at, id);
+CREATE INDEX ON improvement_flags (created_at, id);
 CREATE INDEX ON improvement_flags (dealer_id, state);
 CREATE INDEX ON improvement_flags (target_user_id);
 

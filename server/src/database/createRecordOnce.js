@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import { ConflictError } from '../http/errors.js';
+import { acquireTransactionLock } from './acquireTransactionLock.js';
 
 async function findStoredRecord(transaction, table, id) {
   // The lock makes a concurrent repeat wait for the first request, and then find its record.
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${id}, 0))`.execute(transaction);
+  await acquireTransactionLock(transaction, id);
   return transaction.selectFrom(table).select('created_by').where('id', '=', id).executeTakeFirst();
 }
 

@@ -44,7 +44,9 @@ const selectIsAccepted = ({ exists, selectFrom }) =>
       .select('sales.id')
       .whereRef('sales.prospect_id', '=', 'quotes.prospect_id')
       .whereRef('sales.quote_id', '=', 'quotes.id')
-      .where('sales.voided_at', 'is', null),
+      .where('sales.voided_at', 'is', null)
+      // The offset keeps this an index lookup for each quote, never a hash of every sale.
+      .offset(0),
   ).as('is_accepted');
 
 /** Selects quotes with `reference`, `is_accepted`, and the id and reference of any revision. */

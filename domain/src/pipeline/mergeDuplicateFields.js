@@ -3,7 +3,7 @@ import min from 'lodash/min.js';
 import pick from 'lodash/pick.js';
 import { advanceStatus } from '../prospects/prospectStatus.js';
 
-// Consent is absent on purpose: copying it would record a grant that the customer never gave.
+// Consent is absent, because only the server knows whether another record has withdrawn it.
 const FILLABLE_FIELDS = [
   'phone',
   'email',

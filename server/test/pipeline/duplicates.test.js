@@ -136,6 +136,24 @@ describe('POST /prospects/:id/close-as-duplicate', () => {
     );
   });
 
+  it("gives the kept record the duplicate's consent for their shared phone", async () => {
+    const { manager, prospect, duplicate } = await createTeamWithDuplicate({ consent_sms: true });
+
+    await closeAsDuplicate(manager, duplicate, prospect);
+
+    assert.equal((await getRow(context, 'prospects', prospect.id)).consent_sms, true);
+  });
+
+  it('does not restore consent that the kept record withdrew later', async () => {
+    const { manager, prospect, duplicate } = await createTeamWithDuplicate({ consent_sms: true });
+    await manager.api.patch(`/prospects/${prospect.id}`, { consent_sms: true });
+    await manager.api.patch(`/prospects/${prospect.id}`, { consent_sms: false });
+
+    await closeAsDuplicate(manager, duplicate, prospect);
+
+    assert.equal((await getRow(context, 'prospects', prospect.id)).consent_sms, false);
+  });
+
   it('counts the duplicate in no KPI', async () => {
     const { manager, colleague, prospect } = await createSalesTeam(context);
     const totalsBeforeDuplicate = await fetchKpiTotals(manager);

@@ -35,7 +35,10 @@ export const ClosedProspectActions = ({ prospect }) => {
     });
 
   const handleNewEnquiryPress = () =>
-    navigation.navigate('ProspectForm', { initialValues: pickBy(pick(prospect, REUSED_FIELDS)) });
+    navigation.navigate('ProspectForm', {
+      sourceProspectId: prospect.id,
+      initialValues: pickBy(pick(prospect, REUSED_FIELDS)),
+    });
 
   const tiles = [
     prospect.sale &&

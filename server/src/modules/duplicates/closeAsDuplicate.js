@@ -6,6 +6,7 @@ import { lockWritableProspects } from '../pipeline/lockWritableProspects.js';
 import { getProspect, updateProspect } from '../prospects/prospectQueries.js';
 import { assertProspectOpen } from '../prospects/prospectService.js';
 import { moveProspectCars } from '../stock/stockSaleService.js';
+import { copyConsent } from './copyConsent.js';
 
 const MOVED_TABLES = ['activities', 'quotes', 'bookings'];
 
@@ -51,6 +52,7 @@ export async function closeAsDuplicate(transaction, id, keptId) {
     ...mergedFields,
     ...deriveProspectColumns({ ...keptProspect, ...mergedFields }),
   });
+  await copyConsent(transaction, duplicate, keptId);
   // A closed status blocks further work. duplicate_of_id keeps the record out of lists and figures.
   await updateProspect(transaction, id, {
     ...buildClosedValues(duplicate, 'lost'),

@@ -1,13 +1,11 @@
-import { sql } from 'kysely';
+import { acquireTransactionLock } from '../../database/acquireTransactionLock.js';
 import { ConflictError } from '../../http/errors.js';
 import { USED_CAR_COLUMNS } from './usedCarQueries.js';
 
 /** Answers 409, with the stored car as `record`, if `dealerId` already has a car with `vin`. */
 export async function assertVinAvailable(transaction, { dealerId, vin }) {
   // A concurrent request for the same VIN waits here, and then finds the first one's car.
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${dealerId + vin}, 0))`.execute(
-    transaction,
-  );
+  await acquireTransactionLock(transaction, `vin:${dealerId}:${vin}`);
   const record = await transaction
     .selectFrom('used_cars')
     .select(USED_CAR_COLUMNS)

@@ -31,7 +31,7 @@ function describeValidity({ quote, formatters }) {
 const buildBrandMark = ({ branding, logo }) =>
   logo
     ? {
-        image: `data:${logo.content_type};base64,${logo.content.toString('base64')}`,
+        image: `data:${logo.content_type};base64,${Buffer.from(logo.content).toString('base64')}`,
         fit: LOGO_BOUNDS,
       }
     : { text: branding.name, style: 'title' };

@@ -1,43 +1,24 @@
-import { createFormatters } from '@showlane/domain/common/formatters';
-import pdfmake from 'pdfmake';
-import { buildQuoteDocument } from './buildQuoteDocument.js';
-import { PDF_FONTS } from './pdfFonts.js';
-import { PDF_LAYOUTS } from './pdfTheme.js';
+import { Piscina } from 'piscina';
 
-const FONT_PATHS = Object.values(PDF_FONTS).flatMap(Object.values);
+const IDLE_TIMEOUT_MS = 10 * 60 * 1000;
 
-pdfmake.setFonts(PDF_FONTS);
-pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((filePath) => FONT_PATHS.includes(filePath));
+// Rendering is CPU-bound, and on the main thread it would delay every other request.
+const workerPool = new Piscina({
+  filename: import.meta.resolve('./renderOnOnePage.js'),
+  name: 'renderOnOnePage',
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: IDLE_TIMEOUT_MS,
+});
 
-// pdfmake reports the page count only to its header and footer callbacks.
-async function renderDocument(definition) {
-  let pageCount;
-  const header = (pageNumber, totalPageCount) => {
-    pageCount = totalPageCount;
-  };
-  const content = await pdfmake.createPdf({ ...definition, header }).getBuffer();
-  return { content, pageCount };
-}
-
-async function renderOnOnePage(brandedQuote, market) {
-  const formatters = createFormatters(market, brandedQuote.quote.dealer.time_zone);
-  let pdf;
-  for (const layout of PDF_LAYOUTS) {
-    pdf = await renderDocument(buildQuoteDocument({ ...brandedQuote, formatters, layout }));
-    if (pdf.pageCount === 1) break;
-  }
-  return pdf.content;
-}
-
-/** Renders `{ quote, branding, logo }` on A4. The same input always gives the same bytes. */
+/** Returns the bytes of the PDF for `{ quote, branding, logo }`. */
 export async function renderQuotePdf(brandedQuote, { market, logger }) {
   try {
-    return await renderOnOnePage(brandedQuote, market);
+    return await workerPool.run({ brandedQuote, market });
   } catch (error) {
     // A logo that pdfkit cannot decode must not stop a whole network from sending quotes.
     if (!brandedQuote.logo) throw error;
     logger.warn(`Rendering failed with logo_id ${brandedQuote.branding.logo_id}; omitting it`);
-    return renderOnOnePage({ ...brandedQuote, logo: undefined }, market);
+    return workerPool.run({ brandedQuote: { ...brandedQuote, logo: undefined }, market });
   }
 }

@@ -8,6 +8,8 @@ export const buildAccountExamples = ({ account, passwordLink }) => ({
   'GET /health': {},
   'GET /app-version': {},
   'GET /openapi.json': {},
+  'GET /open/prospects/:id': { id: account.id },
+  'GET /open/bookings/:id': { id: account.id },
   'GET /me': {},
   'PATCH /me': { body: { name: 'Edited' } },
   'POST /auth/sign-in': { body: { email: account.email, password: DEV_PASSWORD } },

@@ -54,6 +54,7 @@ CREATE TABLE used_cars (
 );
 
 CREATE INDEX ON used_cars (dealer_id, status) INCLUDE (asking);
+CREATE INDEX ON used_cars ((status <> 'appraised'), arrived_at, id);
 CREATE INDEX ON used_cars (trade_in_prospect_id) WHERE trade_in_prospect_id IS NOT NULL;
 CREATE INDEX ON used_cars (reserved_prospect_id) WHERE reserved_prospect_id IS NOT NULL;
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
+import { MAX_NAME_LENGTH } from '@showlane/domain/validation/fields';
 import { createColleague, createProspect, createUser } from '../support/factories.js';
 import { setUpTestContext } from '../support/setUpTestContext.js';
 
@@ -81,6 +82,16 @@ describe('POST /prospects', () => {
     const prospect = await createProspect(manager, { owner_id: salesperson.id });
 
     assert.equal(prospect.owner_id, salesperson.id);
+  });
+
+  it('stores a name whose search text is 18 times as long', async () => {
+    const salesperson = await createUser(context);
+
+    const response = await salesperson.api.post('/prospects', {
+      name: '\uFDFA'.repeat(MAX_NAME_LENGTH),
+    });
+
+    assert.equal(response.status, 201);
   });
 
   it('returns 403 when a salesperson names another owner', async () => {

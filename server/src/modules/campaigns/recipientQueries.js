@@ -77,7 +77,7 @@ export const selectRecipients = (transaction, { channel, segment }) =>
 /** As selectRecipients, for a caller whose scope may be wider than the campaign's organisation. */
 export const selectOrganisationRecipients = (transaction, campaign) =>
   selectRecipients(transaction, campaign).where(
-    sql`prospects.dealer_id IN (SELECT id FROM list_organisation_descendants(${campaign.org_id}))`,
+    sql`prospects.dealer_id = ANY (ARRAY(SELECT list_organisation_descendants(${campaign.org_id})))`,
   );
 
 /** Counts the recipients, and the prospects of the segment who are left out for each reason. */

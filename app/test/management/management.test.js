@@ -17,7 +17,7 @@ const ACTION = {
   done_at: null,
 };
 
-async function openMeeting() {
+async function openMeeting(viewName) {
   const fakeApi = await startFakeApi();
   const meeting = {
     id: null,
@@ -35,12 +35,13 @@ async function openMeeting() {
   fakeApi.setHandler('DELETE /meeting-actions/:id', () => ({}));
   await renderSignedInApp(fakeApi, { email: 'manager@showlane.test' });
   await pressButton(/^Daily meeting/);
+  await pressControl('tab', viewName);
   return { fakeApi, meeting };
 }
 
 describe('the daily meeting', () => {
   it('saves a blank target as null', async () => {
-    const { fakeApi } = await openMeeting();
+    const { fakeApi } = await openMeeting('Targets');
 
     await fillField(SALES_TARGET_LABEL, '');
     await pressButton('Save meeting');
@@ -50,7 +51,7 @@ describe('the daily meeting', () => {
   });
 
   it('refuses a target that is not a whole number', async () => {
-    const { fakeApi } = await openMeeting();
+    const { fakeApi } = await openMeeting('Targets');
 
     await fillField(SALES_TARGET_LABEL, '.5');
     await pressButton('Save meeting');
@@ -59,14 +60,33 @@ describe('the daily meeting', () => {
     expect(fakeApi.listRequests('POST /meetings')).toEqual([]);
   });
 
+  it('returns to the targets when a save is refused for one of them', async () => {
+    await openMeeting('Targets');
+    await fillField(SALES_TARGET_LABEL, '.5');
+    await pressControl('tab', 'Actions');
+
+    await pressButton('Save meeting');
+
+    expect(await screen.findByText(/^Enter a whole number/)).toBeVisible();
+  });
+
+  it('updates the team total as a target is typed', async () => {
+    await openMeeting('Targets');
+
+    await fillField(SALES_TARGET_LABEL, '4');
+
+    expect(await screen.findByLabelText('Sales: 4')).toBeOnTheScreen();
+  });
+
   it('keeps typed targets after a 409, and saves them to the existing meeting', async () => {
-    const { fakeApi, meeting } = await openMeeting();
+    const { fakeApi, meeting } = await openMeeting('Targets');
     fakeApi.setHandler('POST /meetings', () => {
       Object.assign(meeting, { id: randomUUID(), actions: [{ ...ACTION, text: 'Wash the cars' }] });
       throw new FakeApiError(409, 'meeting_exists');
     });
     await fillField(SALES_TARGET_LABEL, '3');
     await pressButton('Save meeting');
+    await pressControl('tab', 'Actions');
     await screen.findByText('Wash the cars');
 
     await pressButton('Save meeting');
@@ -76,7 +96,7 @@ describe('the daily meeting', () => {
   });
 
   it('reassigns a carried-forward action', async () => {
-    const { fakeApi } = await openMeeting();
+    const { fakeApi } = await openMeeting('Actions');
 
     await pressButton(/^Order plates/);
     await pressControl('radio', COLLEAGUE.name);
@@ -90,7 +110,7 @@ describe('the daily meeting', () => {
   });
 
   it('removes a carried-forward action after confirmation', async () => {
-    const { fakeApi } = await openMeeting();
+    const { fakeApi } = await openMeeting('Actions');
     await pressButton(/^Order plates/);
 
     await pressButton('Remove action');

@@ -1,6 +1,6 @@
 import { calculateMetrics } from '@showlane/domain/reports/metrics';
 import { GENERATOR_METRICS, KPI_METRICS } from '@showlane/domain/reports/metricSets';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeApiError } from '../support/fakeApiErrors';
 import { fillField, pressButton, pressControl, renderSignedInApp } from '../support/renderApp';
 import { startFakeApi } from '../support/startFakeApi';
@@ -43,9 +43,9 @@ const REPORT = {
   weakest: { metric: 'conversion_rate', is_behind: true },
 };
 
-async function openReport(title, { email = 'manager@showlane.test' } = {}) {
+async function openReport(title, { email = 'manager@showlane.test', report = REPORT } = {}) {
   const fakeApi = await startFakeApi();
-  fakeApi.setHandler('GET /reports/:type', () => REPORT);
+  fakeApi.setHandler('GET /reports/:type', () => report);
   fakeApi.setHandler('GET /reports/filter-options', () => ({ organisations: [], models: [] }));
   fakeApi.setHandler('POST /reports/custom', () => REPORT);
   fakeApi.setHandler('GET /saved-reports', () => ({ items: [], next_cursor: null }));
@@ -67,32 +67,43 @@ async function listTeamNames() {
 }
 
 describe('dashboard', () => {
-  test('shows the change of a count in percent and of a rate in points', async () => {
+  it('shows the change of a count in percent and of a rate in points', async () => {
     await openReport('Reports');
 
     expect(await screen.findByLabelText('Sales: 6, previously 4')).toHaveTextContent(/\+50%/);
     expect(screen.getByLabelText('Conversion: 25%, previously 40%')).toHaveTextContent(/−15 pts/);
   });
 
-  test('shows a dash for a rate of 0 out of 0', async () => {
+  it('shows a dash for a rate of 0 out of 0', async () => {
     await openReport('Reports');
 
     expect(await screen.findByLabelText(/^Test-drive rate/)).toHaveTextContent('Test-drive rate–');
   });
 
-  test('shortens revenue of a million or more', async () => {
+  it('shortens revenue of a million or more', async () => {
     await openReport('Reports');
 
     expect(await screen.findByText('€1.25m')).toBeOnTheScreen();
   });
 
-  test('gives a chart a text alternative with its values', async () => {
+  it('gives a chart a text alternative with its values', async () => {
     await openReport('Reports');
 
     expect(await screen.findByLabelText('Sales by month: May 4, Jun 6')).toBeOnTheScreen();
   });
 
-  test('requests a salesperson within their dealer', async () => {
+  it('offers another period when there are no figures', async () => {
+    const figures = buildFigures({});
+    await openReport('Reports', {
+      report: { ...REPORT, totals: figures, previous: figures, months: [] },
+    });
+
+    fireEvent.press(await screen.findByText('Change period'));
+
+    expect(await screen.findByRole('radio', { name: /^Last month/ })).toBeOnTheScreen();
+  });
+
+  it('requests a salesperson within their dealer', async () => {
     const fakeApi = await openReport('Reports');
 
     await pressButton(/^Maya Doyle/);
@@ -107,13 +118,13 @@ describe('dashboard', () => {
 });
 
 describe('team monitor', () => {
-  test('starts with the most sales first', async () => {
+  it('starts with the most sales first', async () => {
     await openReport('Team monitor');
 
     expect(await listTeamNames()).toEqual(['Maya Doyle', 'Conor Walsh', 'Aoife Byrne']);
   });
 
-  test('sorts by the pressed column', async () => {
+  it('sorts by the pressed column', async () => {
     await openReport('Team monitor');
 
     await pressButton('Sort by Conversion');
@@ -121,7 +132,7 @@ describe('team monitor', () => {
     expect(await listTeamNames()).toEqual(['Conor Walsh', 'Maya Doyle', 'Aoife Byrne']);
   });
 
-  test('keeps people without a rate last when the order is reversed', async () => {
+  it('keeps people without a rate last when the order is reversed', async () => {
     await openReport('Team monitor');
 
     await pressButton('Sort by Conversion');
@@ -132,7 +143,7 @@ describe('team monitor', () => {
 });
 
 describe('process quality', () => {
-  test.each([
+  it.each([
     ['director@showlane.test', 1],
     ['manager@showlane.test', 0],
   ])('offers %s %i flag buttons', async (email, expectedCount) => {
@@ -144,7 +155,7 @@ describe('process quality', () => {
 });
 
 describe('report generator', () => {
-  test('asks for at least one metric', async () => {
+  it('asks for at least one metric', async () => {
     await openReportBuilder();
     for (const name of ['Sales', 'Revenue', 'Conversion']) await pressControl('checkbox', name);
 
@@ -153,7 +164,7 @@ describe('report generator', () => {
     expect(await screen.findByText('Choose at least one figure.')).toBeOnTheScreen();
   });
 
-  test('runs a cancelled report again on request', async () => {
+  it('runs a cancelled report again on request', async () => {
     const fakeApi = await openReportBuilder();
     fakeApi.setHandler('POST /reports/custom', () => new Promise(() => {}));
     await pressButton('Run report');
@@ -165,7 +176,16 @@ describe('report generator', () => {
     expect(await screen.findByLabelText('Total, Sales: 6')).toBeOnTheScreen();
   });
 
-  test('sorts by a remaining metric after the sorted one is removed', async () => {
+  it('charts the metric whose total is pressed', async () => {
+    await openReportBuilder();
+    await pressButton('Run report');
+
+    await pressControl('radio', /^Revenue/);
+
+    expect(await screen.findByText('Revenue by salesperson')).toBeOnTheScreen();
+  });
+
+  it('sorts by a remaining metric after the sorted one is removed', async () => {
     await openReportBuilder();
     await pressButton('Run report');
     await screen.findByText('Sales by salesperson');
@@ -178,7 +198,7 @@ describe('report generator', () => {
     expect(await screen.findByText('Revenue by salesperson')).toBeOnTheScreen();
   });
 
-  test('keeps the typed name when saving fails', async () => {
+  it('keeps the typed name when saving fails', async () => {
     const fakeApi = await openReportBuilder();
     fakeApi.setHandler('POST /saved-reports', () => {
       throw new FakeApiError(500, 'internal_error');

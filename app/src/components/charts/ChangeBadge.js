@@ -13,11 +13,11 @@ export const ChangeBadge = ({ metric, value, previousValue }) => {
   const change = calculateChange(metric, value, previousValue);
   if (change === null) return null;
 
-  const size = Math.abs(change);
+  const absoluteChange = Math.abs(change);
   const label =
     getMetricUnit(metric) === 'rate'
-      ? t('metricUnits.points', { count: size })
-      : formatPercent(size);
+      ? t('metricUnits.points', { count: absoluteChange })
+      : formatPercent(absoluteChange);
   if (change === 0) return <Badge label={label} />;
 
   const signedLabel =

@@ -7,20 +7,24 @@ const MARKER_HEIGHT = 14;
 const MARKER_WIDTH = 2;
 const MAX_MARKER_PERCENTAGE = 99;
 
-/** A decorative bar of `value` out of `maxValue`, with an optional tick at `markerValue`. */
-export const HorizontalBar = ({ value, maxValue, markerValue = null, isHighlighted = false }) => {
+/**
+ * A decorative bar of `value` out of `maxValue`, with an optional tick at `markerValue`.
+ * `colour` is as in AppText.
+ */
+export const HorizontalBar = ({
+  value,
+  maxValue,
+  markerValue = null,
+  colour = CHART_COLOURS.bar,
+}) => {
   const colours = useColours();
   const toPercentage = (amount) => (maxValue > 0 ? (amount / maxValue) * 100 : 0);
   const barShape = { y: (MARKER_HEIGHT - BAR_HEIGHT) / 2, height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
 
   return (
     <Svg aria-hidden width="100%" height={MARKER_HEIGHT}>
-      <Rect {...barShape} width="100%" fill={colours.background} />
-      <Rect
-        {...barShape}
-        width={`${toPercentage(value)}%`}
-        fill={isHighlighted ? colours.accent : CHART_COLOURS.bar}
-      />
+      <Rect {...barShape} width="100%" fill={colours.control} />
+      <Rect {...barShape} width={`${toPercentage(value)}%`} fill={colours[colour] ?? colour} />
       {markerValue !== null && (
         <Rect
           x={`${Math.min(toPercentage(markerValue), MAX_MARKER_PERCENTAGE)}%`}

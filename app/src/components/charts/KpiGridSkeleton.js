@@ -1,14 +1,17 @@
 import times from 'lodash/times';
+import { useLayout } from '../../hooks/useLayout';
 import { Card } from '../common/Card';
 import { Skeleton } from '../feedback/Skeleton';
 import { SkeletonBlock } from '../feedback/SkeletonBlock';
 import { Column } from '../layout/Column';
 import { Grid } from '../layout/Grid';
 
-export const KpiGridSkeleton = ({ cardCount = 4, columnCount = 2 }) => (
+const CARD_COUNT = 4;
+
+export const KpiGridSkeleton = () => (
   <Skeleton>
-    <Grid columnCount={columnCount}>
-      {times(cardCount, (index) => (
+    <Grid columnCount={useLayout().isWide ? CARD_COUNT : 2}>
+      {times(CARD_COUNT, (index) => (
         <Card key={index}>
           <Column gap="sm">
             <SkeletonBlock width="55%" />

@@ -3,6 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../components/common/RoundButton';
+import { DashboardSkeleton } from '../../components/feedback/DashboardSkeleton';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { TwoColumns } from '../../components/layout/TwoColumns';
@@ -53,7 +54,7 @@ export const DirectorTodayScreen = () => {
       hero={<HeadlineFigures query={headlineQuery} onOpenReports={() => openReport('Reports')} />}
       onRefresh={() => Promise.all([todayQuery.refetch(), headlineQuery.refetch()])}
     >
-      <QueryContent query={todayQuery}>
+      <QueryContent query={todayQuery} skeleton={<DashboardSkeleton />}>
         {(today) => (
           <TwoColumns
             start={<OpenFlagsSection today={today} />}

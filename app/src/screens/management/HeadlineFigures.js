@@ -6,14 +6,22 @@ import { KpiGrid } from '../../components/charts/KpiGrid';
 import { KpiGridSkeleton } from '../../components/charts/KpiGridSkeleton';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
 import { Section } from '../../components/layout/Section';
-import { useLayout } from '../../hooks/useLayout';
 
-const FigureGrid = ({ query }) => {
+const CARD_GRADIENTS = ['violet', 'blue', 'rose', 'violet'];
+
+const FigureGrid = ({ query, onCardPress }) => {
   const { t } = useTranslation();
-  const columnCount = useLayout().isWide ? HEADLINE_METRICS.length : 2;
 
-  if (query.data)
-    return <KpiGrid metrics={HEADLINE_METRICS} report={query.data} columnCount={columnCount} />;
+  if (query.data) {
+    return (
+      <KpiGrid
+        metrics={HEADLINE_METRICS}
+        report={query.data}
+        gradients={CARD_GRADIENTS}
+        onCardPress={onCardPress}
+      />
+    );
+  }
   if (query.isPaused) return <EmptyCard icon={WifiOff} message={t('management.figuresOffline')} />;
   if (query.isError) {
     return (
@@ -25,7 +33,7 @@ const FigureGrid = ({ query }) => {
       />
     );
   }
-  return <KpiGridSkeleton columnCount={columnCount} />;
+  return <KpiGridSkeleton />;
 };
 
 export const HeadlineFigures = ({ query, onOpenReports }) => {
@@ -35,7 +43,7 @@ export const HeadlineFigures = ({ query, onOpenReports }) => {
       title={t('management.thisMonth')}
       action={{ label: t('management.openReports'), onPress: onOpenReports }}
     >
-      <FigureGrid query={query} />
+      <FigureGrid query={query} onCardPress={onOpenReports} />
     </Section>
   );
 };

@@ -11,7 +11,7 @@ import { getUserName } from '../../utils/getUserName';
 export const Breadcrumb = ({ path, onSelect }) => {
   const { t } = useTranslation();
   const labels = path.map(({ level, name }) =>
-    level === 'national' ? t('reports.levels.national') : getUserName(name),
+    level === 'national' ? t('levels.national') : getUserName(name),
   );
 
   return (

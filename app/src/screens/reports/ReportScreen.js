@@ -1,7 +1,8 @@
+import { RoundButton } from '../../components/common/RoundButton';
 import { Screen } from '../../components/layout/Screen';
 import { useMetricFormatters } from '../../hooks/useMetricFormatters';
 import { Breadcrumb } from './Breadcrumb';
-import { PeriodButton } from './PeriodButton';
+import { PeriodPicker } from './PeriodPicker';
 
 /** A Screen whose header keeps a report's period and breadcrumb in view. */
 export const ReportScreen = ({ drillDown, extraAction, ...screenProps }) => {
@@ -13,7 +14,7 @@ export const ReportScreen = ({ drillDown, extraAction, ...screenProps }) => {
       actions={
         <>
           {extraAction}
-          <PeriodButton />
+          <PeriodPicker renderTrigger={(buttonProps) => <RoundButton {...buttonProps} />} />
         </>
       }
       hero={<Breadcrumb path={drillDown.path} onSelect={drillDown.openAncestor} />}

@@ -11,7 +11,7 @@ export function useOrganisationOptions() {
   return [{ ...organisation, id: null }, ...descendants].map(({ id, name, level }) => ({
     value: id,
     label: name,
-    description: t(`reports.levels.${level}`),
+    description: t(`levels.${level}`),
     level,
   }));
 }

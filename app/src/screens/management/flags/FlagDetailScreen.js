@@ -5,24 +5,31 @@ import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../../components/common/AppButton';
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
+import { DashboardSkeleton } from '../../../components/feedback/DashboardSkeleton';
 import { QueryFallback } from '../../../components/feedback/QueryFallback';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { Column } from '../../../components/layout/Column';
+import { Row } from '../../../components/layout/Row';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { useCurrentUser } from '../../../contexts/AuthContext';
 import { useFlag, useFlagCompletion } from '../../../hooks/useFlags';
 import { getQueryRecord } from '../../../utils/getQueryRecord';
-import { FLAG_APPEARANCE, getFlagAreaName } from './flagAppearance';
+import { FLAG_APPEARANCE, getFlagAreaName, getFlagTargetName } from './flagAppearance';
 import { FlagDetails } from './FlagDetails';
 
 const FlagHero = ({ flag }) => {
   const { t } = useTranslation();
   return (
-    <Column gap="sm" align="flex-start">
+    <Column gap="sm">
       <AppText role="heading" variant="title">
         {getFlagAreaName(flag.area)}
       </AppText>
-      <Badge label={t(`flags.states.${flag.state}`)} tone={FLAG_APPEARANCE[flag.state].tone} />
+      <Row gap="sm">
+        <Badge label={t(`flags.states.${flag.state}`)} tone={FLAG_APPEARANCE[flag.state].tone} />
+        <Column flex={1}>
+          <AppText colour="secondary">{getFlagTargetName(flag)}</AppText>
+        </Column>
+      </Row>
     </Column>
   );
 };
@@ -56,7 +63,11 @@ export const FlagDetailScreen = ({ route }) => {
       footer={flag && canCompleteFlag(user, flag) && <FlagActionBar flag={flag} />}
       onRefresh={query.refetch}
     >
-      {flag ? <FlagDetails flag={flag} /> : <QueryFallback query={query} />}
+      {flag ? (
+        <FlagDetails flag={flag} />
+      ) : (
+        <QueryFallback query={query} skeleton={<DashboardSkeleton />} />
+      )}
     </ScrollScreen>
   );
 };

@@ -1,11 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { DetailRow } from '../../../components/common/DetailRow';
-import { IconTile } from '../../../components/common/IconTile';
-import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { Section } from '../../../components/layout/Section';
 import { TwoColumns } from '../../../components/layout/TwoColumns';
@@ -13,35 +9,26 @@ import { usePermission } from '../../../contexts/AuthContext';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
 import { getFlagTargetName } from './flagAppearance';
+import { FlagFiguresSection } from './FlagFiguresSection';
 
 export const FlagDetails = ({ flag }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const canReadReports = usePermission('readReports');
   const { formatWeekdayDate } = useFormatters();
-  const reportParams = { orgId: flag.dealer_id, userId: flag.target_user_id ?? undefined };
 
   return (
     <TwoColumns
       start={
-        <Section title={t('flags.note')}>
-          <Card>
-            <AppText variant="input" selectable>
-              {flag.note}
-            </AppText>
-          </Card>
-          {canReadReports && (
-            <RowGroup>
-              <ListRow
-                title={t('flags.seeFigures')}
-                subtitle={t('reports.process.title')}
-                leading={<IconTile icon={Gauge} tone="teal" />}
-                hasChevron
-                onPress={() => navigation.push('ProcessQuality', reportParams)}
-              />
-            </RowGroup>
-          )}
-        </Section>
+        <>
+          <Section title={t('flags.note')}>
+            <Card>
+              <AppText variant="input" selectable>
+                {flag.note}
+              </AppText>
+            </Card>
+          </Section>
+          {canReadReports && <FlagFiguresSection flag={flag} />}
+        </>
       }
       end={
         <Section title={t('flags.details')}>

@@ -1,4 +1,4 @@
-import { FLAG_AREAS, createFlagSchema } from '@showlane/domain/management/flagSchemas';
+import { createFlagSchema, FLAG_AREAS } from '@showlane/domain/management/flagSchemas';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { FormScreen } from '../../../components/forms/FormScreen';
@@ -15,11 +15,11 @@ export const FlagFormScreen = ({ navigation, route }) => {
   const { targetOrgId = null, targetUserId = null, targetName, area = null } = route.params ?? {};
   const showToast = useToast();
   const id = useRecordId();
-  const raiseFlag = useRaiseFlag();
+  const raiseMutation = useRaiseFlag();
   const form = useAppForm({
     schema: createFlagSchema,
     defaultValues: { target_org_id: targetOrgId, target_user_id: targetUserId, area, note: '' },
-    onSubmit: (values) => raiseFlag.mutateAsync({ ...values, id }),
+    onSubmit: (values) => raiseMutation.mutateAsync({ ...values, id }),
     onSaved: (flag) => {
       showToast(t('flags.raised', { name: getFlagTargetName(flag) }));
       navigation.goBack();

@@ -10,6 +10,7 @@ import { PagedList } from '../../../components/layout/PagedList';
 import { Screen } from '../../../components/layout/Screen';
 import { usePermission } from '../../../contexts/AuthContext';
 import { useFlagList } from '../../../hooks/useFlags';
+import { translateOptions } from '../../../utils/translateOptions';
 import { FlagCard } from './FlagCard';
 
 export const FlagListScreen = ({ navigation }) => {
@@ -18,7 +19,7 @@ export const FlagListScreen = ({ navigation }) => {
   const [state, setState] = useState('open');
   const query = useFlagList(state);
 
-  const stateOptions = FLAG_STATES.map((value) => ({ value, label: t(`flags.states.${value}`) }));
+  const stateOptions = translateOptions(FLAG_STATES, 'flags.states');
   const raiseAction = canRaiseFlags && {
     icon: Plus,
     label: t('flags.raise'),

@@ -1,7 +1,10 @@
+import filter from 'lodash/filter';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CardListSkeleton } from '../../../components/feedback/CardListSkeleton';
 import { Notice } from '../../../components/feedback/Notice';
+import { QueryContent } from '../../../components/feedback/QueryContent';
 import { SelectField } from '../../../components/forms/SelectField';
 import { useFlagTargets } from '../../../hooks/useFlags';
 import { useReportFilterOptions } from '../../../hooks/useReports';
@@ -13,44 +16,53 @@ export const FlagTargetFields = ({ form }) => {
   const { control, setValue } = form;
   const dealerId = useWatch({ control, name: 'target_org_id' });
   const organisationsQuery = useReportFilterOptions();
-  const peopleQuery = useFlagTargets(dealerId);
-  const failedQuery = [organisationsQuery, peopleQuery].find((query) => query.isError);
+  const usersQuery = useFlagTargets(dealerId);
 
   useEffect(() => setValue('target_user_id', null), [dealerId, setValue]);
 
-  const dealerOptions = (organisationsQuery.data?.organisations ?? [])
-    .filter(({ level }) => level === 'dealer')
-    .map(({ id, name }) => ({ value: id, label: name }));
-  const personOptions = [
+  const userOptions = [
     { value: null, label: t('flags.wholeDealer'), description: t('flags.dealerOwners') },
-    ...(peopleQuery.data ?? []).map(({ id, name, role }) => ({
+    ...(usersQuery.data ?? []).map(({ id, name, role }) => ({
       value: id,
       label: name,
       description: t(`roles.${role}`),
     })),
   ];
 
-  return (
-    <>
-      {failedQuery && (
-        <Notice
-          tone="danger"
-          message={describeError(failedQuery.error)}
-          action={{ label: t('common.tryAgain'), onPress: () => failedQuery.refetch() }}
-        />
-      )}
+  const renderDealerField = ({ organisations }) => {
+    const options = filter(organisations, { level: 'dealer' }).map(({ id, name }) => ({
+      value: id,
+      label: name,
+    }));
+    if (options.length === 0) return <Notice message={t('flags.noDealers')} />;
+    return (
       <SelectField
         control={control}
         name="target_org_id"
         label={t('flags.dealer')}
-        options={dealerOptions}
+        options={options}
       />
+    );
+  };
+
+  return (
+    <>
+      <QueryContent query={organisationsQuery} skeleton={<CardListSkeleton cardCount={1} />}>
+        {renderDealerField}
+      </QueryContent>
+      {usersQuery.isError && (
+        <Notice
+          tone="danger"
+          message={describeError(usersQuery.error)}
+          action={{ label: t('common.tryAgain'), onPress: () => usersQuery.refetch() }}
+        />
+      )}
       {dealerId && (
         <SelectField
           control={control}
           name="target_user_id"
           label={t('flags.person')}
-          options={personOptions}
+          options={userOptions}
         />
       )}
     </>

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
-import { EmptyCard } from '../../../components/feedback/EmptyCard';
-import { Section } from '../../../components/layout/Section';
-import { FlagCard } from './FlagCard';
+import { IconTile } from '../../../components/common/IconTile';
+import { ListRow } from '../../../components/common/ListRow';
+import { RowSection } from '../../../components/layout/RowSection';
+import { FLAG_APPEARANCE, getFlagAreaName, getFlagTargetName } from './flagAppearance';
+import { FlagDateLabel } from './FlagDateLabel';
 
 export const OpenFlagsSection = ({ today }) => {
   const { t } = useTranslation();
@@ -15,11 +17,24 @@ export const OpenFlagsSection = ({ today }) => {
   };
 
   return (
-    <Section title={t('flags.openFlags')} action={action}>
-      {flags.length === 0 && <EmptyCard icon={Flag} tone="success" message={t('flags.noneOpen')} />}
+    <RowSection
+      title={t('flags.openFlags')}
+      action={action}
+      emptyState={{ icon: Flag, tone: 'success', message: t('flags.noneOpen') }}
+    >
       {flags.map((flag) => (
-        <FlagCard key={flag.id} flag={flag} />
+        <ListRow
+          key={flag.id}
+          title={getFlagTargetName(flag)}
+          subtitle={getFlagAreaName(flag.area)}
+          subtitleColour="warning"
+          leading={<IconTile {...FLAG_APPEARANCE.open} />}
+          hasChevron
+          onPress={() => navigation.navigate('FlagDetail', { flagId: flag.id })}
+        >
+          <FlagDateLabel flag={flag} />
+        </ListRow>
       ))}
-    </Section>
+    </RowSection>
   );
 };

@@ -3,9 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '../../../components/common/RowGroup';
-import { EmptyCard } from '../../../components/feedback/EmptyCard';
-import { Section } from '../../../components/layout/Section';
+import { RowSection } from '../../../components/layout/RowSection';
 import { useServices } from '../../../contexts/ServicesContext';
 import { ActionSheet } from './ActionSheet';
 import { NewActionRow } from './NewActionRow';
@@ -16,7 +14,7 @@ export const ActionsSection = ({ control, meeting }) => {
   const { generateId } = useServices();
   const [isAdding, setIsAdding] = useState(false);
   const { value, onChange } = useController({ control, name: 'actions' }).field;
-  // A save whose answer was lost leaves its actions both in the form and in the refetched meeting.
+  // A save whose response was lost leaves its actions both in the form and in the refetched meeting.
   const newActions = differenceBy(value, meeting.actions, 'id');
 
   const addAction = (values) => onChange([...newActions, { ...values, id: generateId() }]);
@@ -25,31 +23,28 @@ export const ActionsSection = ({ control, meeting }) => {
   const removeAction = (id) => onChange(newActions.filter((action) => action.id !== id));
 
   return (
-    <Section
-      title={t('meetings.actions')}
-      action={{ label: t('meetings.addAction'), onPress: () => setIsAdding(true) }}
-    >
-      {meeting.actions.length === 0 && newActions.length === 0 ? (
-        <EmptyCard icon={ListChecks} message={t('meetings.noOpenActions')} />
-      ) : (
-        <RowGroup>
-          {meeting.actions.map((action) => (
-            <SavedActionRow key={action.id} action={action} meeting={meeting} />
-          ))}
-          {newActions.map((action) => (
-            <NewActionRow
-              key={action.id}
-              action={action}
-              team={meeting.team}
-              onChange={(values) => changeAction(action.id, values)}
-              onRemove={() => removeAction(action.id)}
-            />
-          ))}
-        </RowGroup>
-      )}
+    <>
+      <RowSection
+        title={t('meetings.actions')}
+        action={{ label: t('meetings.addAction'), onPress: () => setIsAdding(true) }}
+        emptyState={{ icon: ListChecks, message: t('meetings.noOpenActions') }}
+      >
+        {meeting.actions.map((action) => (
+          <SavedActionRow key={action.id} action={action} meeting={meeting} />
+        ))}
+        {newActions.map((action) => (
+          <NewActionRow
+            key={action.id}
+            action={action}
+            team={meeting.team}
+            onChange={(values) => changeAction(action.id, values)}
+            onRemove={() => removeAction(action.id)}
+          />
+        ))}
+      </RowSection>
       {isAdding && (
         <ActionSheet team={meeting.team} onSubmit={addAction} onClose={() => setIsAdding(false)} />
       )}
-    </Section>
+    </>
   );
 };

@@ -1,11 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/common/AppText';
-import { IconLabel } from '../../../components/common/IconLabel';
-import { RowGroup } from '../../../components/common/RowGroup';
+import { DashboardSkeleton } from '../../../components/feedback/DashboardSkeleton';
 import { EmptyCard } from '../../../components/feedback/EmptyCard';
 import { QueryContent } from '../../../components/feedback/QueryContent';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
@@ -16,62 +11,27 @@ import { useMeeting } from '../../../hooks/useMeetings';
 import { getQueryRecord } from '../../../utils/getQueryRecord';
 import { getUserName } from '../../../utils/getUserName';
 import { joinDetails } from '../../../utils/joinDetails';
-import { TaskRow } from '../TaskRow';
-import { ActionOwnerLine } from './ActionOwnerLine';
-import { MetricRow, MetricTable } from './MetricTable';
+import { MetricRow } from './MetricTable';
 import { ResultsTable } from './ResultsTable';
-
-const ReviewedActions = ({ meeting }) => {
-  const { t } = useTranslation();
-  const { formatRelativeDay } = useFormatters();
-  if (meeting.actions.length === 0)
-    return <EmptyCard icon={ListChecks} message={t('meetings.noActions')} />;
-
-  const renderAction = (action) => (
-    <TaskRow key={action.id} title={action.text}>
-      <ActionOwnerLine action={action} meetingDate={meeting.date} />
-      {action.done_at ? (
-        <IconLabel
-          icon={Check}
-          colour="success"
-          label={t('meetings.actionDone', { day: formatRelativeDay(action.done_at) })}
-        />
-      ) : (
-        <IconLabel icon={Clock} colour="warning" label={t('meetings.actionOpen')} />
-      )}
-    </TaskRow>
-  );
-
-  return <RowGroup>{meeting.actions.map(renderAction)}</RowGroup>;
-};
+import { ReviewedActionsSection } from './ReviewedActionsSection';
+import { TargetCell } from './TargetCell';
+import { TargetTable } from './TargetTable';
 
 const SavedTargets = ({ targets }) => {
   const { t } = useTranslation();
   if (targets.length === 0)
     return <EmptyCard icon={Users} message={t('meetings.noTargetsThatDay')} />;
 
-  const renderCell = (target, metric) => (
-    <AppText
-      variant="row"
-      aria-label={t('meetings.result', {
-        metric: t(`metrics.${metric}`),
-        value: target[metric] ?? t('common.none'),
-      })}
-    >
-      {target[metric] ?? '–'}
-    </AppText>
-  );
-
   return (
-    <MetricTable>
+    <TargetTable targets={targets}>
       {targets.map((target) => (
         <MetricRow
           key={target.user_id}
           name={getUserName(target.name)}
-          renderCell={(metric) => renderCell(target, metric)}
+          renderCell={(metric) => <TargetCell metric={metric} targets={target} />}
         />
       ))}
-    </MetricTable>
+    </TargetTable>
   );
 };
 
@@ -94,7 +54,7 @@ export const MeetingDetailScreen = ({ route }) => {
       offlineBehaviour="blocked"
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<DashboardSkeleton />}>
         {({ results, targets }) => (
           <TwoColumns
             start={
@@ -104,9 +64,7 @@ export const MeetingDetailScreen = ({ route }) => {
             }
             end={
               <>
-                <Section title={t('meetings.actions')}>
-                  <ReviewedActions meeting={meeting} />
-                </Section>
+                <ReviewedActionsSection meeting={meeting} />
                 <Section title={t('meetings.targetsSet')}>
                   <SavedTargets targets={targets} />
                 </Section>

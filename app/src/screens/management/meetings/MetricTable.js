@@ -6,9 +6,10 @@ import { RowGroup } from '../../../components/common/RowGroup';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { SPACING } from '../../../constants/theme';
+import { SurfaceContext } from '../../../contexts/ThemeContext';
 
 const MetricCells = ({ renderCell, ...rowProps }) => (
-  <Row gap="sm" align="flex-end" {...rowProps}>
+  <Row gap="sm" align="flex-start" {...rowProps}>
     {TARGET_METRICS.map((metric) => (
       <Column key={metric} flex={1}>
         {renderCell(metric)}
@@ -17,13 +18,19 @@ const MetricCells = ({ renderCell, ...rowProps }) => (
   </Row>
 );
 
-const MetricHeading = ({ metric }) => {
+const MetricHeading = ({ metric, align }) => {
   const { t } = useTranslation();
   const name = t(`metrics.${metric}`);
   // With at most one line per word, large text shrinks and never breaks inside a word.
   const wordCount = name.split(' ').length;
   return (
-    <AppText variant="caption" colour="secondary" numberOfLines={wordCount} adjustsFontSizeToFit>
+    <AppText
+      variant="caption"
+      colour="secondary"
+      align={align}
+      numberOfLines={wordCount}
+      adjustsFontSizeToFit
+    >
       {name}
     </AppText>
   );
@@ -38,17 +45,25 @@ export const MetricRow = ({ name, renderCell, children }) => (
   </Column>
 );
 
-/** A card of MetricRow children under the metrics' names. */
-export const MetricTable = ({ children }) => (
-  <RowGroup>
-    <MetricCells
-      aria-hidden
-      renderCell={(metric) => <MetricHeading metric={metric} />}
-      style={styles.row}
-    />
-    {children}
-  </RowGroup>
-);
+/** The team's totals, whose captions head the columns, above a card of MetricRow children. */
+export const MetricTable = ({ renderTotalCell, align, children }) => {
+  const { t } = useTranslation();
+  return (
+    <Column gap="sm">
+      <SurfaceContext value="dark">
+        <RowGroup>
+          <MetricRow name={t('meetings.wholeTeam')} renderCell={renderTotalCell}>
+            <MetricCells
+              aria-hidden
+              renderCell={(metric) => <MetricHeading metric={metric} align={align} />}
+            />
+          </MetricRow>
+        </RowGroup>
+      </SurfaceContext>
+      {children.length > 0 && <RowGroup>{children}</RowGroup>}
+    </Column>
+  );
+};
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },

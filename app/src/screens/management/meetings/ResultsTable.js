@@ -7,6 +7,7 @@ import { AppIcon } from '../../../components/common/AppIcon';
 import { AppText } from '../../../components/common/AppText';
 import { IconLabel } from '../../../components/common/IconLabel';
 import { Row } from '../../../components/layout/Row';
+import { CHART_COLOURS } from '../../../constants/chartColours';
 import { getRowName } from '../../reports/getRowName';
 import { MetricRow, MetricTable } from './MetricTable';
 
@@ -37,7 +38,13 @@ const ResultCell = ({ metric, figures, isTotal = false }) => {
         </AppText>
         {isMet && !isTotal && <AppIcon icon={Check} size="small" colour="success" />}
       </Row>
-      <HorizontalBar value={Math.min(value, target ?? 0)} maxValue={target} />
+      {target > 0 && (
+        <HorizontalBar
+          value={Math.min(value, target)}
+          maxValue={target}
+          colour={isMet ? 'success' : CHART_COLOURS.bar}
+        />
+      )}
     </View>
   );
 };
@@ -50,11 +57,11 @@ export const ResultsTable = ({ results }) => {
   return (
     <>
       {!hasTargets && <IconLabel icon={Info} label={t('meetings.noTargetsThatDay')} />}
-      <MetricTable>
-        <MetricRow
-          name={t('meetings.wholeTeam')}
-          renderCell={(metric) => <ResultCell metric={metric} figures={results.totals} isTotal />}
-        />
+      <MetricTable
+        renderTotalCell={(metric) => (
+          <ResultCell metric={metric} figures={results.totals} isTotal />
+        )}
+      >
         {results.rows.map((row) => (
           <MetricRow
             key={row.id}

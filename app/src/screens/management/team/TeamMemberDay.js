@@ -7,21 +7,13 @@ import { AppText } from '../../../components/common/AppText';
 import { Avatar } from '../../../components/common/Avatar';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
-import { RowGroup } from '../../../components/common/RowGroup';
-import { EmptyCard } from '../../../components/feedback/EmptyCard';
-import { Section } from '../../../components/layout/Section';
+import { RowSection } from '../../../components/layout/RowSection';
 import { TwoColumns } from '../../../components/layout/TwoColumns';
 import { ACTIVITY_APPEARANCE } from '../../../constants/prospectAppearance';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getCustomerName } from '../../../utils/getCustomerName';
 import { joinDetails } from '../../../utils/joinDetails';
-
-const RowSection = ({ title, emptyState, children }) => (
-  <Section title={title}>
-    {children.length > 0 ? <RowGroup>{children}</RowGroup> : <EmptyCard {...emptyState} />}
-  </Section>
-);
 
 /** A colleague's appointments, overdue follow-ups and new leads, each opening its prospect. */
 export const TeamMemberDay = ({ day, onOpenProspect }) => {

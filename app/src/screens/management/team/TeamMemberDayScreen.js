@@ -3,6 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../../components/common/AppButton';
 import { FilterPills } from '../../../components/common/FilterPills';
+import { DashboardSkeleton } from '../../../components/feedback/DashboardSkeleton';
 import { QueryContent } from '../../../components/feedback/QueryContent';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
@@ -53,7 +54,7 @@ export const TeamMemberDayScreen = ({ navigation, route }) => {
       footer={footer}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<DashboardSkeleton />}>
         {(day) => (
           <TeamMemberDay
             day={day}

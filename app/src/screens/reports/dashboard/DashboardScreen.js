@@ -3,9 +3,7 @@ import { HEADLINE_METRICS, KPI_METRICS, SALES_METRICS } from '@showlane/domain/r
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useTranslation } from 'react-i18next';
 import { KpiGrid } from '../../../components/charts/KpiGrid';
-import { EmptyState } from '../../../components/feedback/EmptyState';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useLayout } from '../../../hooks/useLayout';
 import { DrillDownScreen } from '../DrillDownScreen';
 import { RankingSection } from '../RankingSection';
 import { useDrillDown } from '../useDrillDown';
@@ -21,42 +19,34 @@ const hasHistory = ({ totals, previous, months }) =>
 export const DashboardScreen = () => {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { isWide } = useLayout();
+
   const drillDown = useDrillDown('kpis');
 
-  const renderReport = (report) => {
-    if (!hasHistory(report)) {
-      return (
-        <EmptyState
-          icon={ChartColumn}
-          title={t('reports.emptyTitle')}
-          message={t('reports.emptyMessage')}
-        />
-      );
-    }
-    return (
-      <>
-        <KpiGrid metrics={HEADLINE_METRICS} report={report} columnCount={isWide ? 4 : 2} />
-        <TrendCard
-          title={t('reports.dashboard.salesByMonth')}
-          caption={t('reports.dashboard.salesSplit', {
-            newCount: formatNumber(report.totals.new_sales_count),
-            usedCount: formatNumber(report.totals.used_sales_count),
-          })}
-          metrics={SALES_METRICS}
-          months={report.months}
-        />
-        <RankingSection report={report} metric="sales_count" onOpen={drillDown.openChild} />
-        <KpiGrid metrics={VOLUME_METRICS} report={report} />
-        <DashboardCharts report={report} />
-        <RelatedReports subject={report.path.at(-1)} onOpenReport={drillDown.openRelatedReport} />
-      </>
-    );
-  };
-
   return (
-    <DrillDownScreen title={t('reports.dashboard.title')} drillDown={drillDown}>
-      {renderReport}
+    <DrillDownScreen
+      title={t('reports.dashboard.title')}
+      drillDown={drillDown}
+      hasContent={hasHistory}
+      emptyState={{ icon: ChartColumn }}
+    >
+      {(report) => (
+        <>
+          <KpiGrid metrics={HEADLINE_METRICS} report={report} />
+          <TrendCard
+            title={t('reports.dashboard.salesByMonth')}
+            caption={t('reports.dashboard.salesSplit', {
+              newCount: formatNumber(report.totals.new_sales_count),
+              usedCount: formatNumber(report.totals.used_sales_count),
+            })}
+            metrics={SALES_METRICS}
+            months={report.months}
+          />
+          <RankingSection report={report} metric="sales_count" onOpen={drillDown.openChild} />
+          <KpiGrid metrics={VOLUME_METRICS} report={report} />
+          <DashboardCharts report={report} />
+          <RelatedReports subject={report.path.at(-1)} onOpenReport={drillDown.openRelatedReport} />
+        </>
+      )}
     </DrillDownScreen>
   );
 };

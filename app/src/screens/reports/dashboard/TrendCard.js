@@ -6,6 +6,7 @@ import { ColumnChart } from '../../../components/charts/ColumnChart';
 import { LineChart } from '../../../components/charts/LineChart';
 import { ChipGroup } from '../../../components/common/ChipGroup';
 import { useMetricFormatters } from '../../../hooks/useMetricFormatters';
+import { translateOptions } from '../../../utils/translateOptions';
 
 /** Charts one of `metrics` by month. Several metrics are a total and its new and used parts. */
 export const TrendCard = ({ title, caption, metrics, months }) => {
@@ -13,10 +14,7 @@ export const TrendCard = ({ title, caption, metrics, months }) => {
   const { formatDatePattern, formatMetric } = useMetricFormatters();
   const [metric, setMetric] = useState(metrics[0]);
   const Chart = getMetricUnit(metric) === 'rate' ? LineChart : ColumnChart;
-  const options = metrics.map((value) => ({
-    value,
-    label: t(`reports.dashboard.splits.${value}`),
-  }));
+  const options = translateOptions(metrics, 'reports.dashboard.splits');
   const points = months.map((month) => ({
     key: month.from,
     label: formatDatePattern(month.from, 'MMM'),

@@ -1,7 +1,9 @@
 import { PROSPECT_SOURCES } from '@showlane/domain/prospects/prospectSchemas';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../../components/forms/SelectField';
+import { Section } from '../../../components/layout/Section';
 import { useReportFilterOptions } from '../../../hooks/useReports';
+import { translateOptions } from '../../../utils/translateOptions';
 
 export const FilterFields = ({ control }) => {
   const { t } = useTranslation();
@@ -9,7 +11,7 @@ export const FilterFields = ({ control }) => {
 
   const sourceOptions = [
     { value: null, label: t('reports.generator.allSources') },
-    ...PROSPECT_SOURCES.map((source) => ({ value: source, label: t(`prospectSources.${source}`) })),
+    ...translateOptions(PROSPECT_SOURCES, 'prospectSources'),
   ];
   const modelOptions = [
     { value: null, label: t('reports.generator.allModels') },
@@ -17,7 +19,7 @@ export const FilterFields = ({ control }) => {
   ];
 
   return (
-    <>
+    <Section title={t('reports.generator.filters')}>
       <SelectField
         control={control}
         name="filters.source"
@@ -30,6 +32,6 @@ export const FilterFields = ({ control }) => {
         label={t('reports.generator.model')}
         options={modelOptions}
       />
-    </>
+    </Section>
   );
 };

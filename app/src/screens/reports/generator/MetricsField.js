@@ -1,11 +1,10 @@
 import { GENERATOR_METRICS } from '@showlane/domain/reports/metricSets';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
 import { ChipGroup } from '../../../components/common/ChipGroup';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
-import { Column } from '../../../components/layout/Column';
+import { Section } from '../../../components/layout/Section';
+import { translateOptions } from '../../../utils/translateOptions';
 
 /** Picks the report's metrics. Their order of selection is the order of the table's columns. */
 export const MetricsField = ({ control }) => {
@@ -13,24 +12,25 @@ export const MetricsField = ({ control }) => {
   const { field, fieldState } = useController({ control, name: 'metrics' });
   const { ref, value, onChange } = field;
 
+  const renderTopic = ([topic, metrics], index) => {
+    const label = t(`reports.generator.topics.${topic}`);
+    const errorProps = index === 0 && { error: fieldState.error, focusRef: ref };
+    return (
+      <FieldFrame key={topic} label={label} {...errorProps}>
+        <ChipGroup
+          isMultiple
+          label={label}
+          options={translateOptions(metrics, 'metrics')}
+          value={value}
+          onChange={onChange}
+        />
+      </FieldFrame>
+    );
+  };
+
   return (
-    <FieldFrame label={t('reports.generator.metrics')} error={fieldState.error} focusRef={ref}>
-      <Column>
-        {Object.entries(GENERATOR_METRICS).map(([topic, metrics]) => (
-          <View key={topic}>
-            <AppText variant="caption" colour="secondary">
-              {t(`reports.generator.topics.${topic}`)}
-            </AppText>
-            <ChipGroup
-              isMultiple
-              label={t(`reports.generator.topics.${topic}`)}
-              options={metrics.map((metric) => ({ value: metric, label: t(`metrics.${metric}`) }))}
-              value={value}
-              onChange={onChange}
-            />
-          </View>
-        ))}
-      </Column>
-    </FieldFrame>
+    <Section title={t('reports.generator.metrics')}>
+      {Object.entries(GENERATOR_METRICS).map(renderTopic)}
+    </Section>
   );
 };

@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { Section } from '../../../components/layout/Section';
 import { useCurrentUser } from '../../../contexts/AuthContext';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { DateRangeFields } from '../DateRangeFields';
@@ -55,16 +56,18 @@ export const ReportBuilderScreen = ({ navigation, route }) => {
       submitLabel={t('reports.generator.run')}
     >
       <MetricsField control={control} />
-      <ScopeFields form={form} />
-      <ChoiceField
-        control={control}
-        name="period_preset"
-        label={t('reports.period.title')}
-        hint={periodOptions.find(({ value }) => value === preset).description}
-        options={periodOptions}
-        onChange={handlePresetChange}
-      />
-      {!preset && <DateRangeFields control={control} />}
+      <Section title={t('reports.generator.scope')}>
+        <ScopeFields form={form} />
+        <ChoiceField
+          control={control}
+          name="period_preset"
+          label={t('reports.period.title')}
+          hint={periodOptions.find(({ value }) => value === preset).description}
+          options={periodOptions}
+          onChange={handlePresetChange}
+        />
+        {!preset && <DateRangeFields control={control} />}
+      </Section>
       <FilterFields control={control} />
     </FormScreen>
   );

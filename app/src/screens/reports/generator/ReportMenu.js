@@ -4,35 +4,26 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { MenuButton } from '../../../components/layout/MenuButton';
-import { useConfirm } from '../../../contexts/ConfirmContext';
-import { useToast } from '../../../contexts/ToastContext';
+import { useConfirmedMutation } from '../../../hooks/useConfirmedMutation';
 import { useDeleteSavedReport } from '../../../hooks/useSavedReports';
-import { describeError } from '../../../utils/describeError';
 
 export const ReportMenu = ({ title, savedReport, onRerunPress, onChangePress }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const askConfirmation = useConfirm();
-  const showToast = useToast();
-  const deleteReport = useDeleteSavedReport();
+  const confirmDeletion = useConfirmedMutation(useDeleteSavedReport());
 
-  const handleDeletePress = async () => {
-    const isConfirmed = await askConfirmation({
-      title: t('reports.generator.deleteTitle', { name: savedReport.name }),
-      message: t('reports.generator.deleteMessage'),
-      confirmLabel: t('reports.generator.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-
-    deleteReport.mutate(savedReport.id, {
-      onSuccess: () => {
-        showToast(t('reports.generator.deleted'));
-        navigation.goBack();
+  const handleDeletePress = () =>
+    confirmDeletion({
+      question: {
+        title: t('reports.generator.deleteTitle', { name: savedReport.name }),
+        message: t('reports.generator.deleteMessage'),
+        confirmLabel: t('reports.generator.delete'),
+        isDestructive: true,
       },
-      onError: (error) => showToast(describeError(error)),
+      variables: savedReport.id,
+      successMessage: t('reports.generator.deleted'),
+      onSuccess: navigation.goBack,
     });
-  };
 
   const items = [
     { icon: RefreshCw, label: t('reports.runAgain'), onPress: onRerunPress },

@@ -12,11 +12,12 @@ import { joinDetails } from '../../../utils/joinDetails';
 import { getRowName } from '../getRowName';
 import { useSortedRows } from '../useSortedRows';
 import { ResultTable } from './ResultTable';
+import { ResultTotals } from './ResultTotals';
 
 const MAX_CHART_ROWS = 8;
 const ROWS_PER_PAGE = 50;
 
-/** A generated report's table, and a chart of the column that it is sorted by. */
+/** A generated report's totals, its table, and a chart of the column that it is sorted by. */
 export const ReportResult = ({ definition, report, onChangePress }) => {
   const { t } = useTranslation();
   const { formatCompactMetric } = useMetricFormatters();
@@ -58,6 +59,12 @@ export const ReportResult = ({ definition, report, onChangePress }) => {
 
   return (
     <Column>
+      <ResultTotals
+        metrics={metrics}
+        totals={report.totals}
+        selectedMetric={sort.metric}
+        onSelect={toggleSort}
+      />
       <ChartCard title={chartTitle} caption={caption}>
         <BarChart title={chartTitle} points={points} />
       </ChartCard>

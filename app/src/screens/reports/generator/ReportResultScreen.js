@@ -21,7 +21,7 @@ export const ReportResultScreen = ({ navigation, route }) => {
   const showToast = useToast();
   const { definition, savedReport } = route.params;
   const query = useCustomReport(definition);
-  const shareReport = useShareReport();
+  const shareMutation = useShareReport();
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
   const title = savedReport?.name ?? t('reports.generator.untitled');
   const periodLabel = formatPeriod(
@@ -31,7 +31,7 @@ export const ReportResultScreen = ({ navigation, route }) => {
   const handleChangePress = () => navigation.navigate('ReportBuilder', { definition });
 
   const handleSharePress = () =>
-    shareReport.mutate(
+    shareMutation.mutate(
       { title: `${title} ${periodLabel}`, definition },
       { onError: (error) => showToast(describeError(error)) },
     );
@@ -48,7 +48,7 @@ export const ReportResultScreen = ({ navigation, route }) => {
         icon={Share}
         label={t('reports.generator.share')}
         variant={savedReport ? 'primary' : 'secondary'}
-        isBusy={shareReport.isPending}
+        isBusy={shareMutation.isPending}
         onPress={handleSharePress}
       />
       {!savedReport && (

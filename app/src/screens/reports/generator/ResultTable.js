@@ -72,7 +72,7 @@ export const ResultTable = ({ level, metrics, rows, totals, sort, onToggleSort }
         <View style={styles.names}>
           <Cell style={styles.headingCell}>
             <AppText variant="captionStrong" colour="secondary">
-              {t(`reports.levels.${level}`)}
+              {t(`levels.${level}`)}
             </AppText>
           </Cell>
           {tableRows.map((row) => (

@@ -9,12 +9,12 @@ import { useSaveReport } from '../../../hooks/useSavedReports';
 export const SaveReportSheet = ({ definition, onSaved, onClose }) => {
   const { t } = useTranslation();
   const id = useRecordId();
-  const saveReport = useSaveReport();
+  const saveMutation = useSaveReport();
   const preset = definition.period_preset;
   const form = useAppForm({
     schema: reportNameSchema,
     defaultValues: { name: '' },
-    onSubmit: ({ name }) => saveReport.mutateAsync({ ...definition, id, name }),
+    onSubmit: ({ name }) => saveMutation.mutateAsync({ ...definition, id, name }),
     onSaved,
   });
 

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { SelectField } from '../../../components/forms/SelectField';
+import { translateOptions } from '../../../utils/translateOptions';
 import { useOrganisationOptions } from '../useOrganisationOptions';
 
 /** The organisation that a report covers, and the levels below it that it can be grouped by. */
@@ -35,10 +36,7 @@ export const ScopeFields = ({ form }) => {
         control={control}
         name="group_by"
         label={t('reports.generator.groupBy')}
-        options={groupings.map((level) => ({
-          value: level,
-          label: t(`reports.levels.${level}`),
-        }))}
+        options={translateOptions(groupings, 'levels')}
       />
     </>
   );

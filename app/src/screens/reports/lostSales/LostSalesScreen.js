@@ -2,7 +2,6 @@ import { LOST_SALE_METRICS } from '@showlane/domain/reports/metricSets';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 import { KpiGrid } from '../../../components/charts/KpiGrid';
-import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Grid } from '../../../components/layout/Grid';
 import { useLayout } from '../../../hooks/useLayout';
 import { BreakdownCard } from '../BreakdownCard';
@@ -45,28 +44,24 @@ export const LostSalesScreen = () => {
   const { t } = useTranslation();
   const drillDown = useDrillDown('lost-sales');
 
-  const renderReport = (report) => {
-    if (report.totals.lost_count === 0) {
-      return (
-        <EmptyState
-          icon={TrendingDown}
-          title={t('reports.lostSales.emptyTitle')}
-          message={t('reports.lostSales.emptyMessage')}
-        />
-      );
-    }
-    return (
-      <>
-        <KpiGrid metrics={LOST_SALE_METRICS} report={report} />
-        <LossBreakdowns report={report} />
-        <RankingSection report={report} metric="lost_count" onOpen={drillDown.openChild} />
-      </>
-    );
-  };
-
   return (
-    <DrillDownScreen title={t('reports.lostSales.title')} drillDown={drillDown}>
-      {renderReport}
+    <DrillDownScreen
+      title={t('reports.lostSales.title')}
+      drillDown={drillDown}
+      hasContent={({ totals }) => totals.lost_count > 0}
+      emptyState={{
+        icon: TrendingDown,
+        title: t('reports.lostSales.emptyTitle'),
+        message: t('reports.lostSales.emptyMessage'),
+      }}
+    >
+      {(report) => (
+        <>
+          <KpiGrid metrics={LOST_SALE_METRICS} report={report} />
+          <LossBreakdowns report={report} />
+          <RankingSection report={report} metric="lost_count" onOpen={drillDown.openChild} />
+        </>
+      )}
     </DrillDownScreen>
   );
 };

@@ -6,9 +6,10 @@ import { HorizontalBar } from '../../../components/charts/HorizontalBar';
 import { AppText } from '../../../components/common/AppText';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
+import { CHART_COLOURS } from '../../../constants/chartColours';
 import { SPACING } from '../../../constants/theme';
 import { useMetricFormatters } from '../../../hooks/useMetricFormatters';
-import { getBenchmarkWording } from './getBenchmarkWording';
+import { getBenchmarkTextOptions } from './getBenchmarkTextOptions';
 
 // Leaves room after the longer of two durations, which have no natural maximum.
 const DURATION_SCALE = 1.25;
@@ -18,6 +19,7 @@ export const ProcessMetricRow = ({ metric, report }) => {
   const { formatMetric } = useMetricFormatters();
   const value = report.totals[metric];
   const benchmarkValue = report.benchmark[metric];
+  const isFurthestBehind = metric === report.weakest?.metric && report.weakest.is_behind;
   const maxValue =
     getMetricUnit(metric) === 'rate' ? 1 : Math.max(value, benchmarkValue) * DURATION_SCALE;
 
@@ -36,13 +38,13 @@ export const ProcessMetricRow = ({ metric, report }) => {
         value={value}
         maxValue={maxValue}
         markerValue={benchmarkValue}
-        isHighlighted={metric === report.weakest?.metric}
+        colour={isFurthestBehind ? 'accent' : CHART_COLOURS.bar}
       />
       {benchmarkValue !== null && (
         <Row>
           <AppText colour="secondary" style={styles.text}>
             {t('reports.process.benchmark', {
-              ...getBenchmarkWording(report.benchmark),
+              ...getBenchmarkTextOptions(report.benchmark),
               value: formatMetric(metric, benchmarkValue),
             })}
           </AppText>

@@ -2,8 +2,9 @@ import { hasFigures } from '@showlane/domain/reports/metrics';
 import { PROCESS_METRICS } from '@showlane/domain/reports/metricSets';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { RowGroup } from '../../../components/common/RowGroup';
-import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Column } from '../../../components/layout/Column';
 import { Grid } from '../../../components/layout/Grid';
 import { Section } from '../../../components/layout/Section';
 import { useLayout } from '../../../hooks/useLayout';
@@ -16,26 +17,17 @@ import { WeakestAreaList } from './WeakestAreaList';
 
 export const ProcessQualityScreen = () => {
   const { t } = useTranslation();
-
   const { isWide } = useLayout();
   const drillDown = useDrillDown('process-quality');
 
   const renderReport = (report) => {
-    if (!hasFigures(report.totals, PROCESS_METRICS)) {
-      return (
-        <EmptyState
-          icon={Gauge}
-          title={t('reports.emptyTitle')}
-          message={t('reports.emptyMessage')}
-        />
-      );
-    }
-
     const hasRows = report.rows.length > 0;
     return (
       <>
-        {report.weakest && <WeakestAreaCard report={report} />}
-        <RaiseFlagButton subject={report.path.at(-1)} area={report.weakest?.metric} />
+        <Column style={isWide && styles.wideSummary}>
+          {report.weakest && <WeakestAreaCard report={report} />}
+          <RaiseFlagButton subject={report.path.at(-1)} weakest={report.weakest} />
+        </Column>
         <Grid columnCount={isWide && hasRows ? 2 : 1}>
           <Section title={t('reports.process.areas')}>
             <RowGroup>
@@ -51,8 +43,17 @@ export const ProcessQualityScreen = () => {
   };
 
   return (
-    <DrillDownScreen title={t('reports.process.title')} drillDown={drillDown}>
+    <DrillDownScreen
+      title={t('reports.process.title')}
+      drillDown={drillDown}
+      hasContent={({ totals }) => hasFigures(totals, PROCESS_METRICS)}
+      emptyState={{ icon: Gauge }}
+    >
       {renderReport}
     </DrillDownScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  wideSummary: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -7,7 +7,7 @@ import { usePermission } from '../../../contexts/AuthContext';
 const TARGET_PARAM_BY_LEVEL = { dealer: 'targetOrgId', user: 'targetUserId' };
 
 /** Shows only to a director, and only for a dealer or a person who still works there. */
-export const RaiseFlagButton = ({ subject, area }) => {
+export const RaiseFlagButton = ({ subject, weakest }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canRaiseFlags = usePermission('raiseFlags');
@@ -17,12 +17,13 @@ export const RaiseFlagButton = ({ subject, area }) => {
   return (
     <AppButton
       icon={Flag}
-      label={t('reports.process.raiseFlag')}
+      label={t('flags.raise')}
+      variant={weakest?.is_behind ? 'primary' : 'secondary'}
       onPress={() =>
         navigation.navigate('FlagForm', {
           [targetParam]: subject.id,
           targetName: subject.name,
-          area,
+          area: weakest?.metric,
         })
       }
     />

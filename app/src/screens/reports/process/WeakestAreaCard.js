@@ -6,7 +6,7 @@ import { Card } from '../../../components/common/Card';
 import { IconTile } from '../../../components/common/IconTile';
 import { Row } from '../../../components/layout/Row';
 import { useMetricFormatters } from '../../../hooks/useMetricFormatters';
-import { getBenchmarkWording } from './getBenchmarkWording';
+import { getBenchmarkTextOptions } from './getBenchmarkTextOptions';
 
 export const WeakestAreaCard = ({ report }) => {
   const { t } = useTranslation();
@@ -15,11 +15,11 @@ export const WeakestAreaCard = ({ report }) => {
   const comparison = t('reports.process.comparison', {
     value: formatMetric(metric, report.totals[metric]),
     benchmark: formatMetric(metric, report.benchmark[metric]),
-    ...getBenchmarkWording(report.benchmark),
+    ...getBenchmarkTextOptions(report.benchmark),
   });
 
   return (
-    <Card accessible>
+    <Card accessible style={styles.card}>
       <Row>
         <IconTile icon={Target} tone={isBehind ? 'warning' : 'success'} size={48} />
         <View style={styles.text}>
@@ -35,5 +35,6 @@ export const WeakestAreaCard = ({ report }) => {
 };
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexShrink: 1 },
   text: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ChangeBadge } from '../../../components/charts/ChangeBadge';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { Section } from '../../../components/layout/Section';
@@ -11,7 +12,7 @@ export const WeakestAreaList = ({ report, onOpen }) => {
   const { t } = useTranslation();
   const { formatMetric } = useMetricFormatters();
 
-  const describeRow = ({ weakest, ...figures }) => {
+  const getRowProps = ({ weakest, ...figures }) => {
     if (!weakest) return { subtitle: t('reports.emptyTitle') };
     if (!weakest.is_behind)
       return { subtitle: t('reports.process.notBehind'), subtitleColour: 'success' };
@@ -21,7 +22,13 @@ export const WeakestAreaList = ({ report, onOpen }) => {
         name: t(`metrics.${metric}`),
         value: formatMetric(metric, figures[metric]),
       }),
-      subtitleColour: 'warning',
+      trailing: (
+        <ChangeBadge
+          metric={metric}
+          value={figures[metric]}
+          previousValue={report.totals[metric]}
+        />
+      ),
     };
   };
 
@@ -35,7 +42,7 @@ export const WeakestAreaList = ({ report, onOpen }) => {
             hasChevron={canOpenRow(row)}
             disabled={!canOpenRow(row)}
             onPress={() => onOpen(row)}
-            {...describeRow(row)}
+            {...getRowProps(row)}
           />
         ))}
       </RowGroup>

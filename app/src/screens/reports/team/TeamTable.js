@@ -6,6 +6,7 @@ import { PagedList } from '../../../components/layout/PagedList';
 import { SPACING } from '../../../constants/theme';
 import { SurfaceContext } from '../../../contexts/ThemeContext';
 import { useLayout } from '../../../hooks/useLayout';
+import { canOpenRow } from '../canOpenRow';
 import { getRowName } from '../getRowName';
 import { SortButton } from '../SortButton';
 import { useOpenPipeline } from '../useOpenPipeline';
@@ -28,7 +29,7 @@ export const TeamTable = ({ query }) => {
       subtitle={hasSeveralDealers && row.org_name}
       figures={row}
       sortedMetric={sort.metric}
-      onPress={() => openPipeline(row)}
+      onPress={canOpenRow(row) ? () => openPipeline(row) : undefined}
     />
   );
 

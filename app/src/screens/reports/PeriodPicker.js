@@ -2,7 +2,6 @@ import { periodSelectionSchema } from '@showlane/domain/reports/reportSchemas';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RoundButton } from '../../components/common/RoundButton';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { OptionSheet } from '../../components/forms/OptionSheet';
 import { useAppForm } from '../../hooks/useAppForm';
@@ -31,27 +30,28 @@ const DateRangeSheet = ({ period, onSelect, onClose }) => {
   );
 };
 
-export const PeriodButton = () => {
+/** Changes the reports' period. `renderTrigger` receives the props of the button that opens it. */
+export const PeriodPicker = ({ renderTrigger }) => {
   const { t } = useTranslation();
   const options = usePeriodOptions();
   const { preset, period, selectPeriod } = useReportPeriod();
-  const [openSheet, setOpenSheet] = useState(null);
+  const [visibleSheet, setVisibleSheet] = useState(null);
 
-  const closeSheet = () => setOpenSheet(null);
+  const closeSheet = () => setVisibleSheet(null);
 
   const handlePresetSelect = (selectedPreset) => {
     if (selectedPreset) selectPeriod({ period_preset: selectedPreset });
-    else setOpenSheet('dates');
+    else setVisibleSheet('dates');
   };
 
   return (
     <>
-      <RoundButton
-        icon={Calendar}
-        label={t('reports.period.change')}
-        onPress={() => setOpenSheet('presets')}
-      />
-      {openSheet === 'presets' && (
+      {renderTrigger({
+        icon: Calendar,
+        label: t('reports.period.change'),
+        onPress: () => setVisibleSheet('presets'),
+      })}
+      {visibleSheet === 'presets' && (
         <OptionSheet
           title={t('reports.period.title')}
           options={options}
@@ -60,7 +60,7 @@ export const PeriodButton = () => {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'dates' && (
+      {visibleSheet === 'dates' && (
         <DateRangeSheet period={period} onSelect={selectPeriod} onClose={closeSheet} />
       )}
     </>

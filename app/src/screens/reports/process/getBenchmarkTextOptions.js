@@ -1,2 +1,2 @@
 /** Returns the translation options for a benchmark. One without a name is the previous period. */
-export const getBenchmarkWording = ({ name }) => (name ? { name } : { context: 'previous' });
+export const getBenchmarkTextOptions = ({ name }) => (name ? { name } : { context: 'previous' });

@@ -1,12 +1,15 @@
 import { MAX_TARGET } from '@showlane/domain/management/meetingSchemas';
+import mapValues from 'lodash/mapValues';
 import Users from 'lucide-react-native/icons/users';
-import { useController, useFormState } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { EmptyCard } from '../../../components/feedback/EmptyCard';
 import { TextBox } from '../../../components/forms/TextBox';
-import { MetricRow, MetricTable } from './MetricTable';
+import { Section } from '../../../components/layout/Section';
+import { MetricRow } from './MetricTable';
+import { TargetTable } from './TargetTable';
 
 const TargetInput = ({ control, name, label }) => {
   const { field, fieldState } = useController({ control, name });
@@ -28,11 +31,12 @@ const TargetInput = ({ control, name, label }) => {
   );
 };
 
-export const TargetFields = ({ control }) => {
+const parseTargets = (values) => mapValues(values, (value) => Number.parseInt(value, 10));
+
+export const TargetsSection = ({ control }) => {
   const { t } = useTranslation();
-  const { defaultValues, errors } = useFormState({ control });
-  if (defaultValues.targets.length === 0)
-    return <EmptyCard icon={Users} message={t('management.noTeam')} />;
+  const { errors } = useFormState({ control });
+  const targets = useWatch({ control, name: 'targets' });
 
   const renderRow = ({ user_id: userId, name }, index) => (
     <MetricRow
@@ -54,7 +58,15 @@ export const TargetFields = ({ control }) => {
     </MetricRow>
   );
 
-  return <MetricTable>{defaultValues.targets.map(renderRow)}</MetricTable>;
+  return (
+    <Section title={t('meetings.todaysTargets')}>
+      {targets.length > 0 ? (
+        <TargetTable targets={targets.map(parseTargets)}>{targets.map(renderRow)}</TargetTable>
+      ) : (
+        <EmptyCard icon={Users} message={t('management.noTeam')} />
+      )}
+    </Section>
+  );
 };
 
 const styles = StyleSheet.create({

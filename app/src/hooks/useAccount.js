@@ -4,27 +4,27 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { useApi, useAuth } from '../contexts/AuthContext';
 import {
+  changePassword,
   fetchAppVersion,
-  patchProfile,
-  postChangePassword,
-  postForgotPassword,
+  requestPasswordReset,
+  updateProfile,
 } from '../services/api/accountApi';
 import { useIsOnline } from './useIsOnline';
 
 export function useUpdateProfile() {
   const api = useApi();
-  return useMutation({ mutationFn: (changes) => patchProfile(api, changes) });
+  return useMutation({ mutationFn: (changes) => updateProfile(api, changes) });
 }
 
 export function useChangePassword() {
   const api = useApi();
-  return useMutation({ mutationFn: (passwords) => postChangePassword(api, passwords) });
+  return useMutation({ mutationFn: (passwords) => changePassword(api, passwords) });
 }
 
 /** Returns `requestPasswordReset(email)`, which needs no session. */
 export function usePasswordResetRequest() {
   const { publicApi } = useAuth();
-  return (email) => postForgotPassword(publicApi, email);
+  return (email) => requestPasswordReset(publicApi, email);
 }
 
 /** Returns this platform's download URL for the app once the server has stated one. */

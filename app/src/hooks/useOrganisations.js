@@ -2,13 +2,13 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useApi } from '../contexts/AuthContext';
 import { useServices } from '../contexts/ServicesContext';
 import {
+  createOrganisation,
   fetchAllOrganisations,
   fetchOrganisation,
   fetchTimeZones,
-  patchOrganisation,
-  postLogo,
-  postOrganisation,
-  putBranding,
+  replaceBranding,
+  updateOrganisation,
+  uploadLogo,
 } from '../services/api/organisationApi';
 
 /** `data` lists the whole network by name. */
@@ -43,17 +43,17 @@ export function useTimeZones() {
 
 export function useCreateOrganisation() {
   const api = useApi();
-  return useMutation({ mutationFn: (organisation) => postOrganisation(api, organisation) });
+  return useMutation({ mutationFn: (organisation) => createOrganisation(api, organisation) });
 }
 
 export function useUpdateOrganisation(id) {
   const api = useApi();
-  return useMutation({ mutationFn: (changes) => patchOrganisation(api, id, changes) });
+  return useMutation({ mutationFn: (changes) => updateOrganisation(api, id, changes) });
 }
 
 export function useSaveBranding(id) {
   const api = useApi();
-  return useMutation({ mutationFn: (branding) => putBranding(api, id, branding) });
+  return useMutation({ mutationFn: (branding) => replaceBranding(api, id, branding) });
 }
 
 /** Its mutation opens the image picker and resolves to the stored logo, or null if cancelled. */
@@ -63,7 +63,7 @@ export function useUploadLogo() {
   return useMutation({
     mutationFn: async () => {
       const image = await imagePicker.pickImage();
-      return image && postLogo(api, image);
+      return image && uploadLogo(api, image);
     },
   });
 }

@@ -5,7 +5,7 @@ import { CURSOR_PAGING, listPageItems } from '../services/api/paging';
 import {
   fetchReferenceImport,
   fetchReferenceImports,
-  postReferenceImport,
+  startReferenceImport,
 } from '../services/api/referenceImportApi';
 
 const POLL_INTERVAL_MS = 1500;
@@ -53,5 +53,5 @@ export function useReferenceImport(id) {
 
 export function useRunReferenceImport() {
   const api = useApi();
-  return useMutation({ mutationFn: () => postReferenceImport(api) });
+  return useMutation({ mutationFn: () => startReferenceImport(api) });
 }

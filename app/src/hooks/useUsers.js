@@ -2,11 +2,11 @@ import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tans
 import { useApi } from '../contexts/AuthContext';
 import { CURSOR_PAGING } from '../services/api/paging';
 import {
+  createUser,
   fetchUser,
   fetchUsers,
-  patchUser,
-  postResendInvitation,
-  postUser,
+  resendInvitation,
+  updateUser,
 } from '../services/api/userApi';
 
 export function useUserList(filters) {
@@ -30,15 +30,15 @@ export function useUser(id) {
 
 export function useInviteUser() {
   const api = useApi();
-  return useMutation({ mutationFn: (user) => postUser(api, user) });
+  return useMutation({ mutationFn: (user) => createUser(api, user) });
 }
 
 export function useUpdateUser(id) {
   const api = useApi();
-  return useMutation({ mutationFn: (changes) => patchUser(api, id, changes) });
+  return useMutation({ mutationFn: (changes) => updateUser(api, id, changes) });
 }
 
 export function useResendInvitation(id) {
   const api = useApi();
-  return useMutation({ mutationFn: () => postResendInvitation(api, id) });
+  return useMutation({ mutationFn: () => resendInvitation(api, id) });
 }

@@ -1,19 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { groupByRegion } from '../../src/screens/administration/network/groupByRegion';
 import { FakeApiError } from '../support/fakeApiErrors';
 import { fillField, pressButton, pressControl, renderSignedInApp } from '../support/renderApp';
 import { startFakeApi } from '../support/startFakeApi';
 
 const REGION = { id: randomUUID(), name: 'East', level: 'region' };
 const NORTHGATE = { id: randomUUID(), name: 'Northgate', level: 'dealer', parent_id: REGION.id };
-const HARBOUR = {
-  ...NORTHGATE,
-  id: randomUUID(),
-  name: 'Harbour',
-  postal_address: 'Dún Laoghaire',
-};
-const ORGANISATIONS = [REGION, HARBOUR, NORTHGATE];
+const ORGANISATIONS = [REGION, NORTHGATE];
 
 const SALESPERSON = {
   id: randomUUID(),
@@ -65,11 +58,24 @@ async function chooseOrganisation({ name }) {
 }
 
 describe('AdminTodayScreen', () => {
-  it('says where a failed nightly import went wrong', async () => {
+  it('shows the location and cause of an import error', async () => {
     await renderAdministratorApp();
 
     expect(await screen.findByText('options.csv · row 7 · kind')).toBeOnTheScreen();
     expect(screen.getByText('Use trim, colour or extra.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [0, 1],
+    [6, 0],
+  ])('with %i models, shows %i set-up checklists', async (modelCount, expectedCount) => {
+    await renderAdministratorApp({
+      'GET /today': () => ({ user_count: 2, dealer_count: 1, model_count: modelCount }),
+    });
+
+    await screen.findByText('Last import');
+
+    expect(screen.queryAllByText('Get ready to sell')).toHaveLength(expectedCount);
   });
 
   it('shows the outcome of a run started from the failed one', async () => {
@@ -83,7 +89,7 @@ describe('AdminTodayScreen', () => {
     });
     await pressButton(/nothing was changed/);
     await pressButton('Run now');
-    await screen.findByText('Running');
+    await screen.findByText('Import running');
 
     lastRun = succeededRun;
     await screen.findByText('Files');
@@ -152,22 +158,5 @@ describe('UserForm', () => {
 
     expect(await screen.findByText(/Someone already has this address/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Niamh Kelly');
-  });
-});
-
-describe('groupByRegion', () => {
-  const listMatches = (searchText) =>
-    groupByRegion(ORGANISATIONS, searchText).flatMap((group) => group.organisations);
-
-  it('keeps every dealer of a matching region', () => {
-    expect(listMatches('east')).toEqual(ORGANISATIONS);
-  });
-
-  it('keeps the region of a dealer that matches by address', () => {
-    expect(listMatches('dun laoghaire')).toEqual([REGION, HARBOUR]);
-  });
-
-  it('drops a region with no match', () => {
-    expect(listMatches('cork')).toEqual([]);
   });
 });

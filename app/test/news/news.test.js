@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { extractExcerpt } from '../../src/screens/news/markdown';
-import { pressButton, pressControl, renderSignedInApp } from '../support/renderApp';
+import { fillField, pressButton, pressControl, renderSignedInApp } from '../support/renderApp';
 import { startFakeApi } from '../support/startFakeApi';
 
 async function openNewsItem(values) {
@@ -28,7 +28,7 @@ async function openNewsItem(values) {
 }
 
 describe('the reading view', () => {
-  it('sets a Markdown heading as a heading', async () => {
+  it('renders a Markdown heading as a heading', async () => {
     await openNewsItem({ body: '## Before they arrive' });
 
     expect(await screen.findByRole('heading', { name: 'Before they arrive' })).toBeOnTheScreen();
@@ -56,6 +56,31 @@ describe('the reading view', () => {
     await pressButton('Open training material');
 
     expect(links.openUrl).toHaveBeenCalledWith('https://example.com/video');
+  });
+});
+
+describe('the news form', () => {
+  async function openNewsForm(fakeApi, services) {
+    const usedServices = await renderSignedInApp(fakeApi, {
+      email: 'manager@showlane.test',
+      services,
+    });
+    await pressControl('tab', 'More');
+    await pressButton(/^News/);
+    await pressButton('Write an item');
+    return usedServices;
+  }
+
+  it('restores unpublished text after a restart', async () => {
+    const fakeApi = await startFakeApi();
+    const services = await openNewsForm(fakeApi);
+    await fillField('Text', 'Bring every key.');
+    await screen.findByDisplayValue('Bring every key.');
+    screen.unmount();
+
+    await openNewsForm(fakeApi, services);
+
+    expect(await screen.findByDisplayValue('Bring every key.')).toBeOnTheScreen();
   });
 });
 

@@ -11,11 +11,11 @@ import { useAppForm } from '../../hooks/useAppForm';
 export const ChangePasswordScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const showToast = useToast();
-  const changePassword = useChangePassword();
+  const changeMutation = useChangePassword();
   const form = useAppForm({
     schema: changePasswordSchema,
     defaultValues: { current_password: '', new_password: '' },
-    onSubmit: changePassword.mutateAsync,
+    onSubmit: changeMutation.mutateAsync,
     onSaved: () => {
       showToast(t('changePassword.saved'));
       navigation.goBack();

@@ -12,11 +12,11 @@ export const ProfileSheet = ({ onClose }) => {
   const { t } = useTranslation();
   const { name } = useCurrentUser();
   const showToast = useToast();
-  const updateProfile = useUpdateProfile();
+  const updateMutation = useUpdateProfile();
   const form = useAppForm({
     schema: profileSchema,
     defaultValues: { name },
-    onSubmit: updateProfile.mutateAsync,
+    onSubmit: updateMutation.mutateAsync,
     onSaved: () => {
       showToast(t('settings.profileSaved'));
       onClose();

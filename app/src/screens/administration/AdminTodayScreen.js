@@ -4,6 +4,7 @@ import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StatTile } from '../../components/common/StatTile';
+import { DashboardSkeleton } from '../../components/feedback/DashboardSkeleton';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Row } from '../../components/layout/Row';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
@@ -13,6 +14,7 @@ import { useGreeting } from '../../hooks/useGreeting';
 import { useToday } from '../../hooks/useToday';
 import { DeletionsTodaySection } from '../privacy/DeletionsTodaySection';
 import { LastImportSection } from './referenceData/LastImportSection';
+import { SetupSection } from './SetupSection';
 
 const NetworkTiles = ({ today }) => {
   const { t } = useTranslation();
@@ -57,10 +59,15 @@ export const AdminTodayScreen = () => {
       hero={<NetworkTiles today={todayQuery.data} />}
       onRefresh={todayQuery.refetch}
     >
-      <QueryContent query={todayQuery}>
+      <QueryContent query={todayQuery} skeleton={<DashboardSkeleton />}>
         {(today) => (
           <TwoColumns
-            start={<LastImportSection run={today.last_import} />}
+            start={
+              <>
+                <SetupSection today={today} />
+                <LastImportSection run={today.last_import} />
+              </>
+            }
             end={<DeletionsTodaySection today={today} />}
           />
         )}

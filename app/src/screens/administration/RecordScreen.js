@@ -1,5 +1,6 @@
 import { useContext } from 'react';
 import { AppText } from '../../components/common/AppText';
+import { DashboardSkeleton } from '../../components/feedback/DashboardSkeleton';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Column } from '../../components/layout/Column';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
@@ -36,7 +37,9 @@ export const RecordScreen = ({ query, name, summary, hero, children, ...screenPr
       offlineBehaviour="blocked"
       {...screenProps}
     >
-      <QueryContent query={query}>{children}</QueryContent>
+      <QueryContent query={query} skeleton={<DashboardSkeleton />}>
+        {children}
+      </QueryContent>
     </ScrollScreen>
   );
 };

@@ -11,6 +11,7 @@ import { ChoiceField } from '../../components/forms/ChoiceField';
 import { TextField } from '../../components/forms/TextField';
 import { Column } from '../../components/layout/Column';
 import { useCatalogue } from '../../hooks/useCatalogue';
+import { translateOptions } from '../../utils/translateOptions';
 import { CHANNEL_APPEARANCE } from './campaignAppearance';
 import { ChannelErrorNotice } from './ChannelErrorNotice';
 
@@ -20,8 +21,6 @@ const toOption = ({ id, name }) => ({ value: id, label: name });
 export const AudienceFields = ({ control, channel, options, draftModels = [] }) => {
   const { t } = useTranslation();
   const models = unionBy(useCatalogue().data?.models, draftModels, 'id');
-  const translateOptions = (values, keyPrefix) =>
-    values.map((value) => ({ value, label: t(`${keyPrefix}.${value}`) }));
   const channelOptions = translateOptions(CAMPAIGN_CHANNELS, 'channels');
 
   const renderFilter = (name, filterOptions) =>

@@ -2,6 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../components/common/AppButton';
+import { DashboardSkeleton } from '../../components/feedback/DashboardSkeleton';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
@@ -61,7 +62,9 @@ export const CampaignDetailScreen = ({ route }) => {
       hero={campaign && <CampaignHero campaign={campaign} />}
       footer={footer}
     >
-      <QueryContent query={query}>{() => <CampaignContent campaign={campaign} />}</QueryContent>
+      <QueryContent query={query} skeleton={<DashboardSkeleton />}>
+        {() => <CampaignContent campaign={campaign} />}
+      </QueryContent>
     </ScrollScreen>
   );
 };

@@ -8,6 +8,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { useToast } from '../../contexts/ToastContext';
 import { useRecipientCounts } from '../../hooks/useCampaigns';
 import { useLayout } from '../../hooks/useLayout';
+import { translateOptions } from '../../utils/translateOptions';
 import { AudienceFields } from './AudienceFields';
 import { MessageFields } from './MessageFields';
 import { RecipientCountCard } from './RecipientCountCard';
@@ -49,7 +50,7 @@ export const CampaignForm = ({ title, draft, options }) => {
     <>
       {hasMessage && (
         <SegmentedControl
-          options={STEPS.map((value) => ({ value, label: t(`campaigns.steps.${value}`) }))}
+          options={translateOptions(STEPS, 'campaigns.steps')}
           value={step}
           onChange={changeStep}
         />

@@ -18,7 +18,7 @@ const DeliveryProgress = ({ campaign }) => {
   const { t } = useTranslation();
   const formatCount = useFormatCount();
   const { formatNumber } = useFormatters();
-  const waitingCount =
+  const queuedCount =
     campaign.recipient_count - campaign.sent_count - campaign.failed_count - campaign.skipped_count;
 
   return (
@@ -45,7 +45,7 @@ const DeliveryProgress = ({ campaign }) => {
         <AppText variant="caption" colour="secondary">
           {joinDetails(
             formatCount('campaigns.recipientCount', campaign.recipient_count),
-            waitingCount > 0 && formatCount('campaigns.waitingCount', waitingCount),
+            queuedCount > 0 && formatCount('campaigns.waitingCount', queuedCount),
             campaign.skipped_count > 0 &&
               formatCount('campaigns.skippedCount', campaign.skipped_count),
           )}

@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { useCampaignList } from '../../hooks/useCampaigns';
+import { translateOptions } from '../../utils/translateOptions';
 import { CampaignCard } from './CampaignCard';
 
 export const CampaignListScreen = ({ navigation }) => {
@@ -23,7 +24,7 @@ export const CampaignListScreen = ({ navigation }) => {
   };
   const stateOptions = [
     { value: null, label: t('common.all') },
-    ...CAMPAIGN_STATES.map((value) => ({ value, label: t(`campaigns.states.${value}`) })),
+    ...translateOptions(CAMPAIGN_STATES, 'campaigns.states'),
   ];
   const emptyState = state ? (
     <EmptyState

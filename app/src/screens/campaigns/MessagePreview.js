@@ -2,10 +2,12 @@ import { insertName, SAMPLE_NAME } from '@showlane/domain/campaigns/personalisat
 import { buildSampleSmsText } from '@showlane/domain/campaigns/smsText';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BrandLogo } from '../../components/branding/BrandLogo';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Divider } from '../../components/common/Divider';
 import { Column } from '../../components/layout/Column';
+import { Row } from '../../components/layout/Row';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useCurrentUser } from '../../contexts/AuthContext';
 import { useColours } from '../../contexts/ThemeContext';
@@ -32,7 +34,12 @@ const EmailPreview = ({ campaign }) => {
     <Card isPadded={false}>
       <View style={[styles.brandBand, { backgroundColor: accent }]} />
       <Column style={styles.email}>
-        <AppText variant="label">{branding.name}</AppText>
+        <Row>
+          {branding.logo_id && <BrandLogo branding={branding} />}
+          <AppText variant="label" style={styles.brandName}>
+            {branding.name}
+          </AppText>
+        </Row>
         <AppText variant="section" colour={subject ? 'text' : 'secondary'}>
           {insertName(subject, SAMPLE_NAME) || t('campaigns.emptySubject')}
         </AppText>
@@ -77,5 +84,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
+  brandName: { flex: 1 },
   email: { padding: SPACING.lg },
 });

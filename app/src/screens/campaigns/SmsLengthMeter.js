@@ -30,7 +30,7 @@ const NAME_KEY_BY_CHARACTER = {
   '\u00A0': 'nonBreakingSpace',
 };
 
-/** The live length of an SMS with its name and opt-out link. `onBodyChange` receives a repair. */
+/** The live length of an SMS with its name and opt-out link. Replace calls `onBodyChange`. */
 export const SmsLengthMeter = ({ body, optOutUrl, onBodyChange }) => {
   const { t } = useTranslation();
   // Measuring takes milliseconds, so it yields to typing.

@@ -27,14 +27,14 @@ const buildDefaultValues = (draft) => ({
  */
 export function useCampaignForm({ draft, options, onSaved }) {
   const newId = useRecordId();
-  const saveCampaign = useSaveCampaign({ isNew: !draft });
+  const saveMutation = useSaveCampaign({ isNew: !draft });
   const [step, setStep] = useState('audience');
   const [isForReview, setIsForReview] = useState(false);
 
   const form = useAppForm({
     schema: createCampaignSchema,
     defaultValues: buildDefaultValues(draft),
-    onSubmit: (values) => saveCampaign.mutateAsync({ ...values, id: draft?.id ?? newId }),
+    onSubmit: (values) => saveMutation.mutateAsync({ ...values, id: draft?.id ?? newId }),
     onSaved: (campaign) => onSaved({ campaign, isForReview }),
   });
 

@@ -65,7 +65,7 @@ const MarkdownBlocks = ({ tokens, ...columnProps }) => (
   </Column>
 );
 
-/** Sets Markdown as native text: paragraphs, headings, lists, quotes and links. */
+/** Renders Markdown as native text: paragraphs, headings, lists, quotes and links. */
 export const MarkdownBody = ({ markdown }) => {
   const tokens = useMemo(() => parseMarkdown(markdown), [markdown]);
   return <MarkdownBlocks tokens={tokens} style={styles.body} />;

@@ -19,7 +19,7 @@ function prefixLines(prefix, { textBefore, selectedText }) {
   return (isAtLineStart ? '' : '\n') + selectedText.replace(/^/gm, prefix);
 }
 
-// With nothing selected, the button's own label stands in for the text to format.
+// With nothing selected, the button's own label is the placeholder text.
 const FORMATS = [
   { name: 'heading', icon: Heading, buildText: (selection) => prefixLines('## ', selection) },
   {
@@ -54,6 +54,7 @@ export const NewsBodyField = ({ form }) => {
         control={form.control}
         name="body"
         label={t('news.fields.body')}
+        placeholder={t('news.fields.bodyPlaceholder')}
         maxLength={MAX_NEWS_BODY_LENGTH}
         multiline
         inputStyle={styles.body}

@@ -14,6 +14,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useMarkNewsItemRead, useNewsItem } from '../../hooks/useNews';
 import { getQueryRecord } from '../../utils/getQueryRecord';
 import { joinDetails } from '../../utils/joinDetails';
+import { ArticleSkeleton } from './ArticleSkeleton';
 import { MarkdownBody } from './MarkdownBody';
 import { NewsItemMenu } from './NewsItemMenu';
 import { useOpenLink } from './useOpenLink';
@@ -64,7 +65,9 @@ export const NewsDetailScreen = ({ route }) => {
       onRefresh={query.refetch}
       isNarrow
     >
-      <QueryContent query={query}>{({ body }) => <MarkdownBody markdown={body} />}</QueryContent>
+      <QueryContent query={query} skeleton={<ArticleSkeleton />}>
+        {({ body }) => <MarkdownBody markdown={body} />}
+      </QueryContent>
     </ScrollScreen>
   );
 };

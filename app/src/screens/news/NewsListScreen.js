@@ -9,6 +9,7 @@ import { PagedList } from '../../components/layout/PagedList';
 import { Screen } from '../../components/layout/Screen';
 import { usePermission } from '../../contexts/AuthContext';
 import { useNewsList } from '../../hooks/useNews';
+import { translateOptions } from '../../utils/translateOptions';
 import { KIND_APPEARANCE } from './newsAppearance';
 import { NewsCard } from './NewsCard';
 
@@ -27,7 +28,7 @@ export const NewsListScreen = ({ navigation }) => {
   };
   const kindOptions = [
     { value: null, label: t('common.all') },
-    ...NEWS_KINDS.map((value) => ({ value, label: t(`news.kinds.${value}`) })),
+    ...translateOptions(NEWS_KINDS, 'news.kinds'),
   ];
 
   return (

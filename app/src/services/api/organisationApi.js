@@ -13,14 +13,14 @@ export async function fetchAllOrganisations(api) {
 
 export const fetchOrganisation = (api, id) => api.get(`/organisations/${id}`);
 
-export const postOrganisation = (api, organisation) => api.post('/organisations', organisation);
+export const createOrganisation = (api, organisation) => api.post('/organisations', organisation);
 
-export const patchOrganisation = (api, id, changes) => api.patch(`/organisations/${id}`, changes);
+export const updateOrganisation = (api, id, changes) => api.patch(`/organisations/${id}`, changes);
 
-export const putBranding = (api, id, branding) =>
+export const replaceBranding = (api, id, branding) =>
   api.put(`/organisations/${id}/branding`, branding);
 
-export function postLogo(api, image) {
+export function uploadLogo(api, image) {
   const formData = new FormData();
   formData.append('file', image.formDataPart);
   return api.postForm('/logos', formData);

@@ -2,4 +2,4 @@ export const fetchReferenceImports = (api, params) => api.get('/reference-import
 
 export const fetchReferenceImport = (api, id) => api.get(`/reference-imports/${id}`);
 
-export const postReferenceImport = (api) => api.post('/reference-imports', {});
+export const startReferenceImport = (api) => api.post('/reference-imports', {});

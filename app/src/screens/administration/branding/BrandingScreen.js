@@ -28,11 +28,11 @@ const BrandingForm = ({ organisation }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const saveBranding = useSaveBranding(organisation.id);
+  const saveMutation = useSaveBranding(organisation.id);
   const form = useAppForm({
     schema: brandingSchema,
     defaultValues: { ...INHERITED_VALUES, ...organisation.branding },
-    onSubmit: saveBranding.mutateAsync,
+    onSubmit: saveMutation.mutateAsync,
     onSaved: () => {
       showToast(t('branding.saved'));
       navigation.goBack();

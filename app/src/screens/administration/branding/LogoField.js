@@ -15,10 +15,10 @@ export const LogoField = ({ control }) => {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'logo_id' });
   const { ref, value: logoId, onChange } = field;
-  const uploadLogo = useUploadLogo();
+  const uploadMutation = useUploadLogo();
 
   const handleChoosePress = () =>
-    uploadLogo.mutate(undefined, { onSuccess: (logo) => logo && onChange(logo.id) });
+    uploadMutation.mutate(undefined, { onSuccess: (logo) => logo && onChange(logo.id) });
 
   return (
     <FieldFrame
@@ -27,13 +27,13 @@ export const LogoField = ({ control }) => {
       error={fieldState.error}
       focusRef={ref}
     >
-      <ErrorNotice message={uploadLogo.error && describeError(uploadLogo.error)} />
+      <ErrorNotice message={uploadMutation.error && describeError(uploadMutation.error)} />
       <Row gap="lg">
         <AppButton
           label={t(logoId ? 'branding.replaceLogo' : 'branding.chooseLogo')}
           icon={ImagePlus}
           variant="secondary"
-          isBusy={uploadLogo.isPending}
+          isBusy={uploadMutation.isPending}
           onPress={handleChoosePress}
         />
         {logoId && (

@@ -9,7 +9,7 @@ import { useOrganisation } from '../../../hooks/useOrganisations';
 import { getQueryRecord } from '../../../utils/getQueryRecord';
 import { joinDetails } from '../../../utils/joinDetails';
 import { RecordScreen } from '../RecordScreen';
-import { OrganisationFacts } from './OrganisationFacts';
+import { OrganisationDetails } from './OrganisationDetails';
 import { OrganisationMembers } from './OrganisationMembers';
 
 export const OrganisationDetailScreen = ({ navigation, route }) => {
@@ -43,14 +43,13 @@ export const OrganisationDetailScreen = ({ navigation, route }) => {
       query={organisationQuery}
       name={organisation?.name}
       summary={
-        organisation &&
-        joinDetails(t(`network.levels.${organisation.level}`), organisation.parent_name)
+        organisation && joinDetails(t(`levels.${organisation.level}`), organisation.parent_name)
       }
       hero={actionTiles}
     >
       {() => (
         <TwoColumns
-          start={<OrganisationFacts organisation={organisation} />}
+          start={<OrganisationDetails organisation={organisation} />}
           end={<OrganisationMembers organisation={organisation} />}
         />
       )}

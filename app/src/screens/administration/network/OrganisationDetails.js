@@ -14,7 +14,7 @@ function getBrandingSource({ branding, parent_id: parentId }) {
   return parentId ? 'inherited' : 'standard';
 }
 
-export const OrganisationFacts = ({ organisation }) => {
+export const OrganisationDetails = ({ organisation }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPhone } = useFormatters();

@@ -26,8 +26,8 @@ export const OrganisationForm = ({ title, level, organisation, parent, regions, 
   const { formatPhone, timeZone: nationalTimeZone } = useFormatters();
   const showToast = useToast();
   const newOrgId = useRecordId();
-  const createOrganisation = useCreateOrganisation();
-  const updateOrganisation = useUpdateOrganisation(organisation?.id);
+  const createMutation = useCreateOrganisation();
+  const updateMutation = useUpdateOrganisation(organisation?.id);
   const buildSchema = organisation ? buildUpdateOrganisationSchema : buildCreateOrganisationSchema;
 
   const handleSaved = ({ id, name }) => {
@@ -48,8 +48,8 @@ export const OrganisationForm = ({ title, level, organisation, parent, regions, 
     },
     onSubmit: (values) =>
       organisation
-        ? updateOrganisation.mutateAsync(pickEditedValues(form, values))
-        : createOrganisation.mutateAsync({ ...values, id: newOrgId }),
+        ? updateMutation.mutateAsync(pickEditedValues(form, values))
+        : createMutation.mutateAsync({ ...values, id: newOrgId }),
     onSaved: handleSaved,
   });
   const { control } = form;
@@ -72,7 +72,7 @@ export const OrganisationForm = ({ title, level, organisation, parent, regions, 
         <SelectField
           control={control}
           name="parent_id"
-          label={t('network.levels.region')}
+          label={t('levels.region')}
           options={regions.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}

@@ -20,7 +20,7 @@ export const OrganisationRow = ({
       title={name}
       titleColour={isSelected ? 'accentText' : 'text'}
       subtitle={joinDetails(
-        t(`network.levels.${level}`),
+        t(`levels.${level}`),
         t(`network.sizes.${level}`, { count: level === 'dealer' ? userCount : childCount }),
       )}
       leading={

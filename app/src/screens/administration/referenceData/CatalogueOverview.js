@@ -1,13 +1,11 @@
 import Car from 'lucide-react-native/icons/car';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { CardListSkeleton } from '../../../components/feedback/CardListSkeleton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryContent } from '../../../components/feedback/QueryContent';
-import { ScreenContent } from '../../../components/layout/ScreenContent';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { TwoColumns } from '../../../components/layout/TwoColumns';
 import { useCatalogue } from '../../../hooks/useCatalogue';
-import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { FleetCustomersSection } from './FleetCustomersSection';
 import { ModelsSection } from './ModelsSection';
 import { SalesCampaignsSection } from './SalesCampaignsSection';
@@ -16,7 +14,6 @@ import { SalesCampaignsSection } from './SalesCampaignsSection';
 export const CatalogueOverview = () => {
   const { t } = useTranslation();
   const catalogueQuery = useCatalogue();
-  const refreshControl = useRefreshControl(catalogueQuery.refetch);
 
   const renderCatalogue = (catalogue) =>
     catalogue.models.length === 0 ? (
@@ -38,18 +35,10 @@ export const CatalogueOverview = () => {
     );
 
   return (
-    <ScrollView
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
-      <ScreenContent hasFooter>
-        <QueryContent query={catalogueQuery} skeleton={<CardListSkeleton leading="vehicle" />}>
-          {renderCatalogue}
-        </QueryContent>
-      </ScreenContent>
-    </ScrollView>
+    <ScrollContent onRefresh={catalogueQuery.refetch} hasFooter>
+      <QueryContent query={catalogueQuery} skeleton={<CardListSkeleton leading="vehicle" />}>
+        {renderCatalogue}
+      </QueryContent>
+    </ScrollContent>
   );
 };
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,6 +1,8 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { IconLabel } from '../../../components/common/IconLabel';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { Column } from '../../../components/layout/Column';
 import { SPACING } from '../../../constants/theme';
@@ -12,15 +14,15 @@ const ImportError = ({ error: { file, row, column, code, value } }) => {
 
   return (
     <Column accessible gap="xs" style={styles.error}>
-      <AppText variant="label">{location || t('imports.wholeImport')}</AppText>
-      {value && (
+      <AppText variant="label">
+        {t([`importErrors.${code}`, 'importErrors.invalid'], { context: column })}
+      </AppText>
+      {Boolean(value) && (
         <AppText colour="danger" selectable>
           {t('imports.foundValue', { value })}
         </AppText>
       )}
-      <AppText colour="secondary">
-        {t([`importErrors.${code}`, 'importErrors.invalid'], { context: column })}
-      </AppText>
+      <IconLabel icon={FileSpreadsheet} label={location || t('imports.wholeImport')} />
     </Column>
   );
 };

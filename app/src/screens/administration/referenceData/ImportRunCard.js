@@ -12,9 +12,8 @@ import { IconTile } from '../../../components/common/IconTile';
 import { Column } from '../../../components/layout/Column';
 import { Row } from '../../../components/layout/Row';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { getUserName } from '../../../utils/getUserName';
 import { IMPORT_STATE_APPEARANCE } from '../appearance';
-import { describeImportOutcome } from './describeImport';
+import { describeImportOutcome, describeImportSource } from './describeImport';
 
 const SOURCE_ICONS = { nightly: Moon, manual: User, command: Terminal };
 
@@ -37,10 +36,7 @@ export const ImportRunCard = ({ run, onPress }) => {
           <AppText colour={run.state === 'failed' ? 'danger' : 'secondary'}>
             {describeImportOutcome(run)}
           </AppText>
-          <IconLabel
-            icon={SOURCE_ICONS[run.source]}
-            label={t(`imports.sources.${run.source}`, { name: getUserName(run.created_by_name) })}
-          />
+          <IconLabel icon={SOURCE_ICONS[run.source]} label={describeImportSource(run)} />
         </Column>
       </Row>
     </Card>

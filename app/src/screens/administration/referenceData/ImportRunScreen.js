@@ -1,16 +1,23 @@
+import upperFirst from 'lodash/upperFirst';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
-import { QueryContent } from '../../../components/feedback/QueryContent';
-import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { Notice } from '../../../components/feedback/Notice';
 import { Section } from '../../../components/layout/Section';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { isImportQueued, useReferenceImport } from '../../../hooks/useReferenceImports';
+import { getQueryRecord } from '../../../utils/getQueryRecord';
 import { joinDetails } from '../../../utils/joinDetails';
-import { describeImportChanges } from './describeImport';
+import { IMPORT_STATE_APPEARANCE } from '../appearance';
+import { RecordScreen } from '../RecordScreen';
+import {
+  describeImportChanges,
+  describeImportOutcome,
+  describeImportSource,
+} from './describeImport';
 import { ImportErrorList } from './ImportErrorList';
-import { ImportRunCard } from './ImportRunCard';
 import { RunImportBar } from './RunImportBar';
 
 const ImportedFiles = ({ changes }) => {
@@ -37,36 +44,37 @@ const ImportedFiles = ({ changes }) => {
 
 export const ImportRunScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatters();
   const runQuery = useReferenceImport(route.params.runId);
+  const run = getQueryRecord(runQuery);
 
-  const footer = runQuery.data && runQuery.data.state !== 'succeeded' && (
+  const footer = run && run.state !== 'succeeded' && (
     <RunImportBar
-      isRunning={isImportQueued(runQuery.data)}
-      onQueued={(run) => navigation.setParams({ runId: run.id })}
+      isRunning={isImportQueued(run)}
+      onQueued={({ id }) => navigation.setParams({ runId: id })}
     />
   );
 
   return (
-    <ScrollScreen
-      title={t('imports.title')}
-      offlineBehaviour="blocked"
-      onRefresh={runQuery.refetch}
+    <RecordScreen
+      query={runQuery}
+      name={run && t(`imports.titles.${run.state}`)}
+      summary={
+        run && joinDetails(upperFirst(formatDayAndTime(run.created_at)), describeImportSource(run))
+      }
       footer={footer}
-      isNarrow
     >
-      <QueryContent query={runQuery}>
-        {(run) => (
-          <>
-            <ImportRunCard run={run} />
-            {run.state === 'succeeded' && <ImportedFiles changes={run.changes} />}
-            {run.state === 'failed' && (
-              <Section title={t('imports.errors')}>
-                <ImportErrorList run={run} />
-              </Section>
-            )}
-          </>
-        )}
-      </QueryContent>
-    </ScrollScreen>
+      {() => (
+        <>
+          <Notice {...IMPORT_STATE_APPEARANCE[run.state]} message={describeImportOutcome(run)} />
+          {run.state === 'succeeded' && <ImportedFiles changes={run.changes} />}
+          {run.state === 'failed' && (
+            <Section title={t('imports.errors')}>
+              <ImportErrorList run={run} />
+            </Section>
+          )}
+        </>
+      )}
+    </RecordScreen>
   );
 };

@@ -8,6 +8,7 @@ import { PagedList } from '../../../components/layout/PagedList';
 import { Screen } from '../../../components/layout/Screen';
 import { isImportQueued, useReferenceImportList } from '../../../hooks/useReferenceImports';
 import { listPageItems } from '../../../services/api/paging';
+import { translateOptions } from '../../../utils/translateOptions';
 import { CatalogueOverview } from './CatalogueOverview';
 import { ImportRunCard } from './ImportRunCard';
 import { RunImportBar } from './RunImportBar';
@@ -44,7 +45,7 @@ export const ReferenceDataScreen = ({ navigation, route }) => {
       offlineBehaviour="blocked"
       hero={
         <SegmentedControl
-          options={VIEWS.map((value) => ({ value, label: t(`referenceData.views.${value}`) }))}
+          options={translateOptions(VIEWS, 'referenceData.views')}
           value={view}
           onChange={setView}
         />

@@ -10,10 +10,10 @@ import { describeError } from '../../../utils/describeError';
 export const RunImportBar = ({ isRunning, onQueued }) => {
   const { t } = useTranslation();
   const showToast = useToast();
-  const runImport = useRunReferenceImport();
+  const importMutation = useRunReferenceImport();
 
   const handleRunPress = () =>
-    runImport.mutate(undefined, {
+    importMutation.mutate(undefined, {
       onSuccess: (run) => onQueued(run),
       onError: (error) => showToast(describeError(error)),
     });
@@ -23,7 +23,7 @@ export const RunImportBar = ({ isRunning, onQueued }) => {
       <AppButton
         label={t(isRunning ? 'imports.running' : 'imports.runNow')}
         icon={RefreshCw}
-        isBusy={isRunning || runImport.isPending}
+        isBusy={isRunning || importMutation.isPending}
         onPress={handleRunPress}
       />
     </ActionBar>

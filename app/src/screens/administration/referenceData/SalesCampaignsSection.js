@@ -3,9 +3,7 @@ import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge';
 import { ListRow } from '../../../components/common/ListRow';
-import { RowGroup } from '../../../components/common/RowGroup';
-import { EmptyCard } from '../../../components/feedback/EmptyCard';
-import { Section } from '../../../components/layout/Section';
+import { RowSection } from '../../../components/layout/RowSection';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
 
@@ -16,31 +14,28 @@ export const SalesCampaignsSection = ({ catalogue: { models, sales_campaigns: ca
     modelId ? models.find(({ id }) => id === modelId)?.name : t('referenceData.allModels');
 
   return (
-    <Section title={t('referenceData.salesCampaigns')}>
-      {campaigns.length === 0 ? (
-        <EmptyCard icon={BadgePercent} message={t('referenceData.noSalesCampaigns')} />
-      ) : (
-        <RowGroup>
-          {sortBy(campaigns, 'starts').map((campaign) => (
-            <ListRow
-              key={campaign.id}
-              title={campaign.name}
-              subtitle={joinDetails(
-                getModelName(campaign.model_id),
-                `${formatShortDate(campaign.starts)} – ${formatShortDate(campaign.ends)}`,
-              )}
-              trailing={
-                <Badge
-                  tone="success"
-                  label={t('referenceData.discount', {
-                    percentage: formatPercent(campaign.discount_pct),
-                  })}
-                />
-              }
+    <RowSection
+      title={t('referenceData.salesCampaigns')}
+      emptyState={{ icon: BadgePercent, message: t('referenceData.noSalesCampaigns') }}
+    >
+      {sortBy(campaigns, 'starts').map((campaign) => (
+        <ListRow
+          key={campaign.id}
+          title={campaign.name}
+          subtitle={joinDetails(
+            getModelName(campaign.model_id),
+            `${formatShortDate(campaign.starts)} – ${formatShortDate(campaign.ends)}`,
+          )}
+          trailing={
+            <Badge
+              tone="success"
+              label={t('referenceData.discount', {
+                percentage: formatPercent(campaign.discount_pct),
+              })}
             />
-          ))}
-        </RowGroup>
-      )}
-    </Section>
+          }
+        />
+      ))}
+    </RowSection>
   );
 };

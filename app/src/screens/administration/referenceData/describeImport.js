@@ -1,5 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import { i18n } from '../../../locales/i18n';
+import { getUserName } from '../../../utils/getUserName';
 import { joinDetails } from '../../../utils/joinDetails';
 
 const CHANGE_KINDS = ['added', 'changed', 'deactivated'];
@@ -12,6 +13,9 @@ export function describeImportChanges(changes) {
   });
   return joinDetails(...parts) || i18n.t('imports.changes.none');
 }
+
+export const describeImportSource = (run) =>
+  i18n.t(`imports.sources.${run.source}`, { name: getUserName(run.created_by_name) });
 
 export function describeImportOutcome({ state, changes, error_count: errorCount }) {
   if (state === 'queued') return i18n.t('imports.queuedOutcome');

@@ -12,11 +12,11 @@ export const DeactivateUserSheet = ({ user, onClose }) => {
   const { t } = useTranslation();
   const currentUser = useCurrentUser();
   const showToast = useToast();
-  const updateUser = useUpdateUser(user.id);
+  const updateMutation = useUpdateUser(user.id);
   const form = useAppForm({
     schema: updateUserSchema,
     defaultValues: { active: false, successor_id: null },
-    onSubmit: updateUser.mutateAsync,
+    onSubmit: updateMutation.mutateAsync,
     onSaved: () => {
       showToast(t('users.deactivated', { name: user.name }));
       onClose();

@@ -6,7 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../components/common/IconTile';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { SelectField } from '../../../components/forms/SelectField';
+import { translateOptions } from '../../../utils/translateOptions';
 import { LEVEL_APPEARANCE } from '../appearance';
+
+// Most people work at a dealer.
+const LEVEL_ORDER = ['dealer', 'region', 'national'];
 
 /** Where a user works, and one of the roles that fit that organisation's level. */
 export const UserAccessFields = ({ form: { control, setValue }, organisations }) => {
@@ -20,10 +24,13 @@ export const UserAccessFields = ({ form: { control, setValue }, organisations })
     }
   }, [level, role, setValue]);
 
-  const organisationOptions = sortBy(organisations, 'level').map((organisation) => ({
+  const sortedOrganisations = sortBy(organisations, (organisation) =>
+    LEVEL_ORDER.indexOf(organisation.level),
+  );
+  const organisationOptions = sortedOrganisations.map((organisation) => ({
     value: organisation.id,
     label: organisation.name,
-    description: t(`network.levels.${organisation.level}`),
+    description: t(`levels.${organisation.level}`),
     leading: <IconTile {...LEVEL_APPEARANCE[organisation.level]} />,
   }));
 
@@ -42,7 +49,7 @@ export const UserAccessFields = ({ form: { control, setValue }, organisations })
           name="role"
           label={t('users.role')}
           hint={role && t(`users.roleDescriptions.${role}`)}
-          options={ROLES_BY_LEVEL[level].map((value) => ({ value, label: t(`roles.${value}`) }))}
+          options={translateOptions(ROLES_BY_LEVEL[level], 'roles')}
         />
       )}
     </>

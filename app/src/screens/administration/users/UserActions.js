@@ -14,8 +14,8 @@ import { DeactivateUserSheet } from './DeactivateUserSheet';
 export const UserActions = ({ user, onEditPress }) => {
   const { t } = useTranslation();
   const showToast = useToast();
-  const updateUser = useUpdateUser(user.id);
-  const resendInvitation = useResendInvitation(user.id);
+  const updateMutation = useUpdateUser(user.id);
+  const resendMutation = useResendInvitation(user.id);
   const [isDeactivating, setIsDeactivating] = useState(false);
 
   const buildToastCallbacks = (successMessage) => ({
@@ -23,14 +23,14 @@ export const UserActions = ({ user, onEditPress }) => {
     onError: (error) => showToast(describeError(error)),
   });
   const handleResendPress = () => {
-    if (resendInvitation.isPending) return;
-    resendInvitation.mutate(
+    if (resendMutation.isPending) return;
+    resendMutation.mutate(
       undefined,
       buildToastCallbacks(t('users.invited', { email: user.email })),
     );
   };
   const handleReactivatePress = () =>
-    updateUser.mutate(
+    updateMutation.mutate(
       { active: true },
       buildToastCallbacks(t('users.reactivated', { name: user.name })),
     );

@@ -51,7 +51,7 @@ const UserDetails = ({ user, onOrganisationPress }) => {
         />
         <ListRow
           title={user.org_name}
-          subtitle={t(`network.levels.${user.org_level}`)}
+          subtitle={t(`levels.${user.org_level}`)}
           leading={<IconTile {...LEVEL_APPEARANCE[user.org_level]} />}
           hasChevron
           onPress={onOrganisationPress}

@@ -19,8 +19,8 @@ export const UserForm = ({ title, organisations, user, initialOrgId = null }) =>
   const navigation = useNavigation();
   const showToast = useToast();
   const newUserId = useRecordId();
-  const inviteUser = useInviteUser();
-  const updateUser = useUpdateUser(user?.id);
+  const inviteMutation = useInviteUser();
+  const updateMutation = useUpdateUser(user?.id);
 
   const handleSaved = ({ id, email }) => {
     showToast(t(user ? 'users.saved' : 'users.invited', { email }));
@@ -38,8 +38,8 @@ export const UserForm = ({ title, organisations, user, initialOrgId = null }) =>
     },
     onSubmit: (values) =>
       user
-        ? updateUser.mutateAsync(pickEditedValues(form, values))
-        : inviteUser.mutateAsync({ ...values, id: newUserId }),
+        ? updateMutation.mutateAsync(pickEditedValues(form, values))
+        : inviteMutation.mutateAsync({ ...values, id: newUserId }),
     onSaved: handleSaved,
   });
   const orgId = useWatch({ control: form.control, name: 'org_id' });

@@ -1,7 +1,8 @@
 import { requestPasswordLink } from '../../server/test/support/accountFactories.js';
 import { createUser } from '../../server/test/support/factories.js';
 import { choosePassword, sendOutdatedVersion } from '../support/accountSteps.js';
-import { expect, test } from '../support/fixtures.js';
+import { test } from '../support/fixtures.js';
+import { saveScreenshotWithText } from '../support/screenshotSteps.js';
 
 const SALESPERSON = { email: 'sales@showlane.test' };
 
@@ -17,18 +18,28 @@ test('Settings', async ({ app }) => {
   await app.fillField('Current password', 'incorrect');
   await app.fillField('New password', 'a long enough entry');
   await app.pressButton('Save password');
-  await expect(app.getText('That isn’t your current password.')).toBeVisible();
-  await app.saveScreenshot('account-change-password');
+  await saveScreenshotWithText(
+    app,
+    'That isn’t your current password.',
+    'account-change-password-invalid',
+  );
 });
 
 test('a forgotten password', async ({ app }) => {
   await app.openApp();
-  await app.fillField('E-mail', SALESPERSON.email);
+  await app.fillField('E-mail', 'sales@');
   await app.pressButton('Forgot your password?');
-  await app.saveScreenshot('account-forgot-password');
   await app.pressButton('Send link');
-  await expect(app.getText('Check your e-mail')).toBeVisible();
-  await app.saveScreenshot('account-forgot-password-sent');
+  await saveScreenshotWithText(app, /^Enter an address/, 'account-forgot-password-invalid');
+
+  await app.fillField('E-mail', SALESPERSON.email);
+  await app.setOffline(true);
+  await app.pressButton('Send link');
+  await saveScreenshotWithText(app, /can’t be reached/, 'account-forgot-password-offline');
+
+  await app.setOffline(false);
+  await app.pressButton('Send link');
+  await saveScreenshotWithText(app, 'Check your e-mail', 'account-forgot-password-sent');
 });
 
 test('a used password link', async ({ app, backend }) => {
@@ -41,9 +52,8 @@ test('a used password link', async ({ app, backend }) => {
 });
 
 test('an outdated app', async ({ app }) => {
-  await app.signIn(SALESPERSON);
-  await sendOutdatedVersion(app);
-  await app.returnToForeground();
-  await expect(app.getText('Time to update')).toBeVisible();
-  await app.saveScreenshot('account-update-required');
+  await sendOutdatedVersion(app, '/today');
+  await app.openApp();
+  await app.submitSignIn(SALESPERSON);
+  await saveScreenshotWithText(app, 'Time to update', 'account-update-required');
 });

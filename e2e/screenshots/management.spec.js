@@ -1,83 +1,106 @@
-import { createRegion, createUser } from '../../server/test/support/factories.js';
 import { expect, test } from '../support/fixtures.js';
+import { openMeetingView } from '../support/meetingSteps.js';
+import {
+  saveQueryStates,
+  saveScreenshotFromText,
+  saveScreenshotWithText,
+} from '../support/screenshotSteps.js';
 
 const DIRECTOR = { email: 'director@showlane.test' };
 const MANAGER = { email: 'manager@showlane.test' };
 
-async function captureWhenVisible(app, text, name) {
-  await expect(app.getText(text)).toBeVisible();
-  await app.saveScreenshot(`management-${name}`);
-}
-
-async function captureSection(app, title, name) {
-  await app.getText(title).evaluate((heading) => heading.scrollIntoView());
-  await app.saveScreenshot(`management-${name}`);
-}
-
-test("a manager's Today and the daily meeting", async ({ app }) => {
+test("a manager's Today", async ({ app }) => {
   await app.signIn(MANAGER);
-  await captureWhenVisible(app, 'Team today', 'today-manager');
-  await captureSection(app, 'Your actions', 'today-actions');
-  await app.pressButton(/^Maya/);
-  await captureWhenVisible(app, 'New leads', 'today-team-member');
-  await app.pressButton('Back');
+  await saveScreenshotWithText(app, 'Team today', 'management-today-manager');
+  await saveScreenshotFromText(app, 'Your actions', 'management-today-actions');
+  await saveQueryStates(app, {
+    name: 'management-team-member',
+    requestPath: /\/team-members\/.+/,
+    openScreen: () => app.pressButton(/^Overdue \d/),
+  });
+  await saveScreenshotWithText(app, 'New leads', 'management-team-member');
+});
 
-  await app.pressButton(/^Daily meeting/);
-  await captureWhenVisible(app, 'Whole team', 'meeting');
+test('the daily meeting', async ({ app }) => {
+  await app.signIn(MANAGER);
+  await saveQueryStates(app, {
+    name: 'management-meeting',
+    requestPath: '/meetings/current',
+    openScreen: () => app.pressButton(/^Daily meeting/),
+  });
+  await saveScreenshotWithText(app, 'Yesterday', 'management-meeting');
+
+  await openMeetingView(app, 'Actions');
   await app.pressButton('Add action');
+  await app.pressButton('Add to meeting');
+  await saveScreenshotWithText(app, 'This is needed.', 'management-meeting-action-invalid');
   await app.fillField('What needs doing', 'Book the valet for tomorrow’s handovers');
   await app.chooseOption(/^Maya/);
-  await captureWhenVisible(app, 'New action', 'meeting-action-form');
   await app.pressButton('Add to meeting');
   await expect(app.getText('New action')).toBeHidden();
-  await captureSection(app, 'Actions', 'meeting-actions');
+  await app.saveScreenshot('management-meeting-actions');
+
+  await openMeetingView(app, 'Targets');
   await app.fillField(/^Sales target for Maya/, '-');
   await app.pressButton('Save meeting');
-  await captureSection(app, 'Today’s targets', 'meeting-targets');
+  await saveScreenshotWithText(app, /^Enter a whole number/, 'management-meeting-targets-invalid');
 
-  await app.pressButton('Past meetings');
-  await captureWhenVisible(app, '1 open', 'past-meetings');
-  await app.pressButton(/1 open$/);
-  await captureWhenVisible(app, 'Targets set', 'past-meeting');
-});
-
-test("a director's Today and flags", async ({ app }) => {
-  await app.signIn(DIRECTOR);
-  await captureWhenVisible(app, 'Open flags', 'today-director');
-  await app.pressButton(/^Aurel Northgate/);
-  await captureWhenVisible(app, 'See the figures', 'flag');
-  await app.pressButton('Back');
-  await app.openMenuItem('Improvement flags');
-  await captureWhenVisible(app, 'Done', 'flags');
-  await app.pressButton('Raise a flag');
-  await app.pressButton('Raise flag');
-  await captureWhenVisible(app, 'This is needed.', 'flag-form');
-});
-
-test('a new dealer', async ({ app, backend }) => {
-  await app.signIn(await createUser(backend, { role: 'manager' }));
-  await app.pressButton(/^Daily meeting/);
-  await captureWhenVisible(app, 'Whole team', 'empty-meeting');
-  await app.pressButton('Past meetings');
-  await captureWhenVisible(app, 'No meetings yet', 'empty-past-meetings');
-  await app.pressButton('Back');
+  await app.fillField(/^Sales target for Maya/, '2');
   await app.setOffline(true);
   await app.pressButton('Save meeting');
-  await captureWhenVisible(app, /can’t be reached/, 'offline-meeting');
+  await saveScreenshotWithText(app, /can’t be reached/, 'management-meeting-save-failed');
 });
 
-test('a new region whose figures fail to load', async ({ app, backend }) => {
-  const region = await createRegion(backend, { name: 'Midlands' });
-  await app.failRequests('/reports/headline');
-  await app.signIn(await createUser(backend, { role: 'director', org_id: region.id }));
-  await captureWhenVisible(app, 'Couldn’t load the figures.', 'error-today-director');
-  await app.openMenuItem('Improvement flags');
-  await captureWhenVisible(app, 'No open flags', 'empty-flags');
+test('past meetings', async ({ app }) => {
+  await app.signIn(MANAGER);
+  await app.pressButton(/^Daily meeting/);
+  await saveQueryStates(app, {
+    name: 'management-past-meetings',
+    requestPath: '/meetings',
+    openScreen: () => app.pressButton('Past meetings'),
+  });
+  await saveScreenshotWithText(app, /^\d+ open$/, 'management-past-meetings');
+  await saveQueryStates(app, {
+    name: 'management-past-meeting',
+    requestPath: /\/meetings\/.+/,
+    openScreen: () => app.pressButton(/\d open/),
+  });
+  await saveScreenshotWithText(app, 'Targets set', 'management-past-meeting');
 });
 
-test("a director's figures while they load", async ({ app }) => {
-  await app.stallRequests('/reports/headline');
-  await app.signIn(DIRECTOR);
-  await expect(app.getText('Open flags')).toBeVisible();
-  await app.saveScreenshot('management-loading-today-director', { isLoading: true });
+test("a director's Today", async ({ app }) => {
+  await saveQueryStates(app, {
+    name: 'management-today-director',
+    requestPath: '/reports/headline',
+    openScreen: () => app.signIn(DIRECTOR),
+  });
+  await saveScreenshotWithText(app, /^Compared with/, 'management-today-director');
+  await saveQueryStates(app, {
+    name: 'management-flag',
+    requestPath: /\/flags\/.+/,
+    openScreen: () => app.pressButton(/^Aurel Northgate/),
+  });
+  await saveScreenshotWithText(app, /^East: /, 'management-flag');
+});
+
+test('flags', async ({ app }) => {
+  await app.signIn({ email: 'regional@showlane.test' });
+  await saveQueryStates(app, {
+    name: 'management-flags',
+    requestPath: '/flags',
+    openScreen: () => app.openMenuItem('Improvement flags'),
+  });
+  await saveScreenshotWithText(app, /^Web leads are waiting/, 'management-flags');
+  await app.openTab('Done');
+  await app.saveScreenshot('management-flags-done');
+
+  await app.pressButton('Raise a flag');
+  await expect(app.getText('Dealer')).toBeVisible();
+  await app.pressButton('Raise flag');
+  await saveScreenshotWithText(app, 'This is needed.', 'management-flag-form-invalid');
+  await app.pressButton(/^Dealer/);
+  await app.chooseOption('Aurel Airside');
+  await app.chooseOption('Conversion');
+  await app.fillField('What should change', 'Go through last month’s lost sales with the team.');
+  await app.saveScreenshot('management-flag-form');
 });

@@ -52,8 +52,11 @@ test('a used password link', async ({ app, backend }) => {
 });
 
 test('an outdated app', async ({ app }) => {
+  await app.page.route('**/app-version', (route) =>
+    route.fulfill({ json: { download_urls: { web: 'https://example.com/showlane' } } }),
+  );
   await sendOutdatedVersion(app, '/today');
   await app.openApp();
   await app.submitSignIn(SALESPERSON);
-  await saveScreenshotWithText(app, 'Time to update', 'account-update-required');
+  await saveScreenshotWithText(app, 'Update Showlane', 'account-update-required');
 });

@@ -52,7 +52,7 @@ test('choosing a successor', async ({ app }) => {
   await saveQueryStates(app, {
     name: 'admin-user',
     requestPath: /\/users\/.+/,
-    openScreen: () => openUser(app, 'Piotr Nowak'),
+    openScreen: () => openUser(app, 'Maya Doyle'),
   });
   await saveScreenshotWithText(app, 'Open prospects', 'admin-user');
   await app.pressButton('Deactivate');

@@ -80,7 +80,7 @@ test("a director's Today", async ({ app }) => {
     requestPath: /\/flags\/.+/,
     openScreen: () => app.pressButton(/^Aurel Northgate/),
   });
-  await saveScreenshotWithText(app, /^East: /, 'management-flag');
+  await saveScreenshotWithText(app, /^Average wait/, 'management-flag');
 });
 
 test('flags', async ({ app }) => {

@@ -1,5 +1,5 @@
 import { insertRow } from '../../server/test/support/factories.js';
-import { test } from '../support/fixtures.js';
+import { expect, test } from '../support/fixtures.js';
 import { saveQueryStates, saveScreenshotWithText } from '../support/screenshotSteps.js';
 
 const ADMINISTRATOR = { email: 'admin@showlane.test' };
@@ -32,7 +32,8 @@ test('a failed import that is run again', async ({ app, backend }) => {
   await saveScreenshotWithText(app, 'What to fix', 'admin-import-failed');
 
   await app.pressButton('Run now');
-  await saveScreenshotWithText(app, 'Import running', 'admin-import-running');
+  await expect(app.getText('Import running')).toBeVisible();
+  await app.saveScreenshot('admin-import-running', { isLoading: true });
   await backend.runQueuedJobs();
   await saveScreenshotWithText(app, 'Files', 'admin-import-succeeded');
   await app.pressButton('Back');

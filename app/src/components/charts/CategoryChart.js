@@ -48,13 +48,14 @@ function plotPoints(points, width) {
 
 /**
  * The scales, labels and text alternative that ColumnChart and LineChart share. Each of `points`
- * is `{ key, label, value, valueLabel }`. When the labels do not fit, the chart scrolls from its end.
+ * is `{ key, label, value, valueLabel, markLabel }`: `markLabel` is drawn, and `valueLabel` read out.
+ * When the labels do not fit, the chart scrolls from its end.
  */
-export const CategoryChart = ({ title, points, renderPlot, labelGap = 0 }) => {
+export const CategoryChart = ({ title, points, renderPlot }) => {
   const scrollRef = useRef(null);
   const [availableWidth, setAvailableWidth] = useState(0);
-  const labelLengths = points.flatMap(({ label, valueLabel }) => [label.length, valueLabel.length]);
-  const minWidth = points.length * (Math.max(...labelLengths) * LABEL_CHARACTER_WIDTH + labelGap);
+  const labelLengths = points.flatMap(({ label, markLabel }) => [label.length, markLabel.length]);
+  const minWidth = points.length * Math.max(...labelLengths) * LABEL_CHARACTER_WIDTH;
   const width = Math.max(availableWidth, minWidth);
   const plot = plotPoints(points, width);
 
@@ -67,15 +68,16 @@ export const CategoryChart = ({ title, points, renderPlot, labelGap = 0 }) => {
       <ScrollView
         ref={scrollRef}
         horizontal
+        persistentScrollbar
         bounces={false}
         onContentSizeChange={() => scrollRef.current.scrollToEnd({ animated: false })}
       >
         <Svg width={width} height={HEIGHT}>
           {renderPlot(plot)}
-          {plot.marks.map(({ key, x, y, label, valueLabel }) => (
+          {plot.marks.map(({ key, x, y, label, markLabel }) => (
             <Fragment key={key}>
               <ChartLabel variant="captionStrong" colour="text" x={x} y={y - SPACING.sm}>
-                {valueLabel}
+                {markLabel}
               </ChartLabel>
               <ChartLabel variant="caption" colour="secondary" x={x} y={HEIGHT - SPACING.xs}>
                 {label}

@@ -11,7 +11,7 @@ export const ChangeBadge = ({ metric, value, previousValue }) => {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const change = calculateChange(metric, value, previousValue);
-  if (change === null) return null;
+  if (change === null || change > MAX_CHANGE) return null;
 
   const absoluteChange = Math.abs(change);
   const label =
@@ -20,10 +20,7 @@ export const ChangeBadge = ({ metric, value, previousValue }) => {
       : formatPercent(absoluteChange);
   if (change === 0) return <Badge label={label} />;
 
-  const signedLabel =
-    change > MAX_CHANGE
-      ? t('metricUnits.above', { value: formatPercent(MAX_CHANGE) })
-      : `${change > 0 ? '+' : '−'}${label}`;
+  const signedLabel = `${change > 0 ? '+' : '−'}${label}`;
   const isImprovement = isLowerBetter(metric) ? change < 0 : change > 0;
   return <Badge label={signedLabel} tone={isImprovement ? 'success' : 'danger'} />;
 };

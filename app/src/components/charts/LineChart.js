@@ -1,7 +1,6 @@
 import { area, line } from 'd3-shape';
 import { Circle, Path } from 'react-native-svg';
 import { CHART_COLOURS } from '../../constants/chartColours';
-import { SPACING } from '../../constants/theme';
 import { useColours } from '../../contexts/ThemeContext';
 import { CategoryChart } from './CategoryChart';
 
@@ -40,5 +39,5 @@ export const LineChart = (chartProps) => {
     );
   };
 
-  return <CategoryChart renderPlot={renderLine} labelGap={SPACING.lg} {...chartProps} />;
+  return <CategoryChart renderPlot={renderLine} {...chartProps} />;
 };

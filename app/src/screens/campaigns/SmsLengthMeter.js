@@ -40,7 +40,6 @@ export const SmsLengthMeter = ({ body, optOutUrl, onBodyChange }) => {
     [measuredBody, optOutUrl],
   );
 
-  const colour = isWithinLimit ? 'text' : 'danger';
   const characterNames = nonGsmCharacters
     .slice(0, MAX_NAMED_CHARACTER_COUNT)
     .map((character) =>
@@ -71,10 +70,16 @@ export const SmsLengthMeter = ({ body, optOutUrl, onBodyChange }) => {
         ))}
       </Row>
       <Row gap="xs" justify="space-between" style={styles.counts}>
-        <AppText variant="captionStrong" colour={colour}>
+        <AppText
+          variant="captionStrong"
+          colour={segmentCount > MAX_SMS_SEGMENT_COUNT ? 'danger' : 'text'}
+        >
           {t('campaigns.sms.segments', { segmentCount, limit: MAX_SMS_SEGMENT_COUNT })}
         </AppText>
-        <AppText variant="caption" colour={colour}>
+        <AppText
+          variant="caption"
+          colour={characterCount > MAX_SMS_CHARACTER_COUNT ? 'danger' : 'text'}
+        >
           {t('campaigns.sms.length', { characterCount, limit: MAX_SMS_CHARACTER_COUNT })}
         </AppText>
       </Row>

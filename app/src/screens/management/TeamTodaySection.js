@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import orderBy from 'lodash/orderBy';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '../../components/common/RowGroup';
-import { EmptyCard } from '../../components/feedback/EmptyCard';
-import { Section } from '../../components/layout/Section';
+import { RowSection } from '../../components/layout/RowSection';
 import { MeetingCard } from './team/MeetingCard';
 import { TeamMemberRow } from './team/TeamMemberRow';
 
@@ -20,17 +18,15 @@ export const TeamTodaySection = ({ today }) => {
   return (
     <>
       <MeetingCard heldAt={today.meeting_held_at} />
-      <Section title={t('management.teamToday')} action={monitorAction}>
-        {today.team.length === 0 ? (
-          <EmptyCard icon={Users} message={t('management.noTeam')} />
-        ) : (
-          <RowGroup>
-            {orderBy(today.team, 'overdue_count', 'desc').map((member) => (
-              <TeamMemberRow key={member.id} member={member} />
-            ))}
-          </RowGroup>
-        )}
-      </Section>
+      <RowSection
+        title={t('management.teamToday')}
+        action={monitorAction}
+        emptyState={{ icon: Users, message: t('management.noTeam') }}
+      >
+        {orderBy(today.team, 'overdue_count', 'desc').map((member) => (
+          <TeamMemberRow key={member.id} member={member} />
+        ))}
+      </RowSection>
     </>
   );
 };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
+import { CardListSkeleton } from '../../../components/feedback/CardListSkeleton';
 import { Notice } from '../../../components/feedback/Notice';
 import { Section } from '../../../components/layout/Section';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -67,6 +68,7 @@ export const ImportRunScreen = ({ navigation, route }) => {
       {() => (
         <>
           <Notice {...IMPORT_STATE_APPEARANCE[run.state]} message={describeImportOutcome(run)} />
+          {isImportQueued(run) && <CardListSkeleton cardCount={3} />}
           {run.state === 'succeeded' && <ImportedFiles changes={run.changes} />}
           {run.state === 'failed' && (
             <Section title={t('imports.errors')}>

@@ -59,6 +59,8 @@ export const MeetingForm = ({ meeting }) => {
 
   return (
     <FormScreen
+      // Each view starts scrolled to its top.
+      key={view}
       form={{ ...form, submitForm }}
       title={t('meetings.title')}
       subtitle={formatDatePattern(meeting.date, 'EEEE d MMMM')}

@@ -1,11 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HorizontalBar } from '../../../components/charts/HorizontalBar';
 import { AppIcon } from '../../../components/common/AppIcon';
 import { AppText } from '../../../components/common/AppText';
 import { IconLabel } from '../../../components/common/IconLabel';
+import { EmptyCard } from '../../../components/feedback/EmptyCard';
 import { Row } from '../../../components/layout/Row';
 import { CHART_COLOURS } from '../../../constants/chartColours';
 import { getRowName } from '../../reports/getRowName';
@@ -70,6 +72,7 @@ export const ResultsTable = ({ results }) => {
           />
         ))}
       </MetricTable>
+      {results.rows.length === 0 && <EmptyCard icon={Users} message={t('management.noTeam')} />}
     </>
   );
 };

@@ -3,7 +3,6 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { AgendaRow } from '../../../components/activities/AgendaRow';
-import { AppText } from '../../../components/common/AppText';
 import { Avatar } from '../../../components/common/Avatar';
 import { IconTile } from '../../../components/common/IconTile';
 import { ListRow } from '../../../components/common/ListRow';
@@ -15,8 +14,11 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { getCustomerName } from '../../../utils/getCustomerName';
 import { joinDetails } from '../../../utils/joinDetails';
 
-/** A colleague's appointments, overdue follow-ups and new leads, each opening its prospect. */
-export const TeamMemberDay = ({ day, onOpenProspect }) => {
+/**
+ * A colleague's appointments, overdue follow-ups and new leads, each opening its prospect.
+ * The section that `countName` counts comes first.
+ */
+export const TeamMemberDay = ({ day, countName = 'appointment_count', onOpenProspect }) => {
   const { t } = useTranslation();
   const { formatDuration, formatElapsedTime, getDayOffset } = useFormatters();
   const currentTime = useCurrentTime();
@@ -64,37 +66,41 @@ export const TeamMemberDay = ({ day, onOpenProspect }) => {
     />
   );
 
-  return (
-    <TwoColumns
-      start={
-        <RowSection
-          title={t('today.appointments')}
-          emptyState={{ icon: Calendar, message: t('management.noAppointments') }}
-        >
-          {appointments.map(renderAppointment)}
-        </RowSection>
-      }
-      end={
-        <>
-          <RowSection
-            title={t('today.overdueFollowUps')}
-            emptyState={{ icon: Check, tone: 'success', message: t('management.noOverdue') }}
-          >
-            {overdueItems.map(renderOverdueItem)}
-          </RowSection>
-          {day.omitted_overdue_count > 0 && (
-            <AppText colour="secondary">
-              {t('management.olderOverdue', { count: day.omitted_overdue_count })}
-            </AppText>
-          )}
-          <RowSection
-            title={t('management.newLeads')}
-            emptyState={{ icon: Check, tone: 'success', message: t('management.noLeads') }}
-          >
-            {day.uncontacted_leads.map(renderLead)}
-          </RowSection>
-        </>
-      }
-    />
-  );
+  const { [countName]: firstSection, ...otherSections } = {
+    appointment_count: (
+      <RowSection
+        key="appointments"
+        title={t('today.appointments')}
+        emptyState={{ icon: Calendar, message: t('management.noAppointments') }}
+      >
+        {appointments.map(renderAppointment)}
+      </RowSection>
+    ),
+    overdue_count: (
+      <RowSection
+        key="overdue"
+        title={t('today.overdueFollowUps')}
+        emptyState={{ icon: Check, tone: 'success', message: t('management.noOverdue') }}
+      >
+        {overdueItems.map(renderOverdueItem)}
+        {day.omitted_overdue_count > 0 && (
+          <ListRow
+            title={t('management.olderOverdue', { count: day.omitted_overdue_count })}
+            titleColour="secondary"
+          />
+        )}
+      </RowSection>
+    ),
+    uncontacted_count: (
+      <RowSection
+        key="leads"
+        title={t('management.newLeads')}
+        emptyState={{ icon: Check, tone: 'success', message: t('management.noLeads') }}
+      >
+        {day.uncontacted_leads.map(renderLead)}
+      </RowSection>
+    ),
+  };
+
+  return <TwoColumns start={firstSection} end={Object.values(otherSections)} />;
 };

@@ -58,6 +58,7 @@ export const TeamMemberDayScreen = ({ navigation, route }) => {
         {(day) => (
           <TeamMemberDay
             day={day}
+            countName={countName}
             onOpenProspect={(prospectId) => navigation.push('ProspectDetail', { prospectId })}
           />
         )}

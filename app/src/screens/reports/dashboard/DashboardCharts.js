@@ -54,6 +54,7 @@ export const DashboardCharts = ({ report }) => {
       />
       <TrendCard
         title={t('reports.dashboard.conversionByMonth')}
+        caption={t('reports.dashboard.conversionCaption')}
         metrics={['conversion_rate']}
         months={months}
       />

@@ -11,15 +11,20 @@ import { translateOptions } from '../../../utils/translateOptions';
 /** Charts one of `metrics` by month. Several metrics are a total and its new and used parts. */
 export const TrendCard = ({ title, caption, metrics, months }) => {
   const { t } = useTranslation();
-  const { formatDatePattern, formatMetric } = useMetricFormatters();
+  const { formatDatePattern, formatMetric, formatNumber } = useMetricFormatters();
   const [metric, setMetric] = useState(metrics[0]);
-  const Chart = getMetricUnit(metric) === 'rate' ? LineChart : ColumnChart;
+  const isRate = getMetricUnit(metric) === 'rate';
+  const Chart = isRate ? LineChart : ColumnChart;
   const options = translateOptions(metrics, 'reports.dashboard.splits');
+  // Without their per cent signs, twelve rates fit a phone.
+  const formatMark = (value) =>
+    isRate && value !== null ? formatNumber(Math.round(value * 100)) : formatMetric(metric, value);
   const points = months.map((month) => ({
     key: month.from,
     label: formatDatePattern(month.from, 'MMM'),
     value: month[metric],
     valueLabel: formatMetric(metric, month[metric]),
+    markLabel: formatMark(month[metric]),
   }));
 
   return (

@@ -3,14 +3,12 @@ import { ChangeBadge } from '../../../components/charts/ChangeBadge';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { Section } from '../../../components/layout/Section';
-import { useMetricFormatters } from '../../../hooks/useMetricFormatters';
 import { canOpenRow } from '../canOpenRow';
 import { getRowName } from '../getRowName';
 
 /** Names the area in which each row falls furthest behind the report's subject. */
 export const WeakestAreaList = ({ report, onOpen }) => {
   const { t } = useTranslation();
-  const { formatMetric } = useMetricFormatters();
 
   const getRowProps = ({ weakest, ...figures }) => {
     if (!weakest) return { subtitle: t('reports.emptyTitle') };
@@ -18,10 +16,7 @@ export const WeakestAreaList = ({ report, onOpen }) => {
       return { subtitle: t('reports.process.notBehind'), subtitleColour: 'success' };
     const { metric } = weakest;
     return {
-      subtitle: t('reports.process.rowWeakest', {
-        name: t(`metrics.${metric}`),
-        value: formatMetric(metric, figures[metric]),
-      }),
+      subtitle: t('reports.process.rowWeakest', { name: t(`metrics.${metric}`) }),
       trailing: (
         <ChangeBadge
           metric={metric}

@@ -9,6 +9,10 @@ const SIGNATURES = {
 };
 const PNG_SIDE_OFFSETS = [16, 20];
 
+// The image is passed inline, so pdfmake needs neither the network nor any file.
+pdfmake.setUrlAccessPolicy(() => false);
+pdfmake.setLocalAccessPolicy(() => false);
+
 const detectContentType = (content) =>
   findKey(SIGNATURES, (signature) => content.subarray(0, signature.length).equals(signature));
 

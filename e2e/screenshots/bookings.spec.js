@@ -126,7 +126,7 @@ test('overdue and missed bookings', async ({ app, backend }) => {
 
   await app.pressButton('Back');
   await app.pressButton(/^Hannah Byrne/);
-  await saveScreenshotWithText(app, /no check-out\.$/, 'booking-missed');
+  await saveScreenshotWithText(app, 'This car was never checked out.', 'booking-missed');
 
   await app.pressButton('No-show');
   await saveScreenshotWithText(app, 'Keep booking', 'booking-no-show');

@@ -71,8 +71,19 @@ test("a new dealer's first vehicle, and its deactivation", async ({ app, backend
   await app.openApp();
   await app.openTab('Fleet');
   await app.pressButton('More actions');
-  await app.pressButton('Deactivated vehicles');
+  await saveQueryStates(app, {
+    name: 'fleet-deactivated',
+    requestPath: '/vehicles',
+    openScreen: () => app.pressButton('Deactivated vehicles'),
+  });
   await saveScreenshotWithText(app, 'Pico', 'fleet-deactivated');
+});
+
+test('booking at a dealer with no vehicles', async ({ app }) => {
+  await openFleet(app, 'empty@showlane.test');
+  await app.pressButton('New booking');
+  await expect(app.getControl('heading', 'Book test drive')).toBeVisible();
+  await app.saveScreenshot('booking-form-empty');
 });
 
 test("a director's Fleet and Stock tabs", async ({ app }) => {

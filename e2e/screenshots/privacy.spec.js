@@ -19,7 +19,11 @@ test("a customer's deletion, from request to erasure", async ({ app, backend }) 
   await app.pressButton(/^Imelda Tierney/);
 
   await app.pressButton('More actions');
-  await app.pressButton('Request data deletion');
+  await saveQueryStates(app, {
+    name: 'privacy-prospect',
+    requestPath: /.*preview.*/,
+    openScreen: () => app.pressButton('Request data deletion'),
+  });
   await app.getControl('checkbox', /^Mrs I. Tierney/).click();
   await app.saveScreenshot('privacy-prospect');
 
@@ -44,7 +48,11 @@ test("a customer's deletion, from request to erasure", async ({ app, backend }) 
 test("a user's own deletion request", async ({ app }) => {
   await app.signIn({ email: 'empty@showlane.test' });
   await app.openMenuItem('Settings');
-  await app.pressButton(/^Delete my data/);
+  await saveQueryStates(app, {
+    name: 'privacy-account',
+    requestPath: '/deletion-requests',
+    openScreen: () => app.pressButton(/^Delete my data/),
+  });
   await saveScreenshotWithText(app, 'Request deletion', 'privacy-account');
 
   await app.pressButton('Request deletion');
@@ -63,7 +71,11 @@ test("the administrator's queue", async ({ app }) => {
   await expect(requestRows.first()).toBeVisible();
   await app.saveScreenshot('privacy-queue');
 
-  await requestRows.nth(1).click();
+  await saveQueryStates(app, {
+    name: 'privacy-request',
+    requestPath: /\/deletion-requests\/.+/,
+    openScreen: () => requestRows.nth(1).click(),
+  });
   await saveScreenshotWithText(app, /^Who takes their/, 'privacy-request-user');
 
   await app.pressButton('Back');
@@ -78,4 +90,14 @@ test("the administrator's queue", async ({ app }) => {
   await app.openTab('Done');
   await app.pressButton(/^Deleted customer/);
   await saveScreenshotWithText(app, 'Erased by', 'privacy-request-done');
+});
+
+test('an empty queue', async ({ app, backend }) => {
+  // Other specs picture the seeded requests, so they are hidden here and not processed.
+  await app.page.route(`${backend.url}/deletion-requests?*`, (route) =>
+    route.fulfill({ json: { items: [], next_cursor: null } }),
+  );
+  await app.signIn({ email: 'admin@showlane.test' });
+  await app.openMenuItem('Deletion requests');
+  await saveScreenshotWithText(app, 'No pending requests', 'privacy-queue-empty');
 });

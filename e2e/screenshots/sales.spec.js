@@ -1,11 +1,7 @@
 import { createSalesTeam } from '../../server/test/support/pipelineFactories.js';
 import { createUsedCar, sellCarTo } from '../../server/test/support/stockFactories.js';
 import { test } from '../support/fixtures.js';
-import {
-  saveQueryStates,
-  saveScreenshotFromText,
-  saveScreenshotWithText,
-} from '../support/screenshotSteps.js';
+import { saveQueryStates, saveScreenshotWithText } from '../support/screenshotSteps.js';
 import { LONG_NAMED_CAR } from '../support/stockSteps.js';
 
 const openSales = (app) => app.openMenuItem('Sales Cars sold');
@@ -56,7 +52,7 @@ test('a sale with long text, and voiding it', async ({ app, backend }) => {
 
   await app.pressButton('Void sale and reopen');
   await app.pressButton('Back');
-  await saveScreenshotFromText(app, 'Voided', 'sales-voided');
+  await saveScreenshotWithText(app, 'Voided', 'sales-voided');
 
   await app.pressButton('Back');
   await saveScreenshotWithText(app, 'Nothing awaiting registration', 'sales-list-empty');

@@ -28,7 +28,7 @@ describe('the vehicle detail', () => {
     expect(screen.queryByRole('button', { name: 'Check out' })).toBeNull();
   });
 
-  it('lets a manager end maintenance from the notice', async () => {
+  it('lets a manager end maintenance from the action bar', async () => {
     const fakeApi = await startFleetApi({}, { status: 'maintenance' });
     await openVehicle(fakeApi, MANAGER);
 

@@ -4,12 +4,14 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppIcon } from '../../components/common/AppIcon';
 import { Card } from '../../components/common/Card';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { FieldFrame } from '../../components/forms/FieldFrame';
+import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CarSummary } from '../sales/CarSummary';
 import { StockCarSheet } from './StockCarSheet';
@@ -33,7 +35,7 @@ export const SoldUsedCarField = ({ control, reservedCars, onSelect }) => {
   return (
     <FieldFrame label={t('markWon.usedCar')} error={fieldState.error} focusRef={ref}>
       {selectedCar ? (
-        <Card isSelected onPress={() => setIsOpen(true)}>
+        <Card style={styles.card} isSelected onPress={() => setIsOpen(true)}>
           <CarSummary
             car={selectedCar}
             title={getUsedCarTitle(selectedCar)}
@@ -63,3 +65,7 @@ export const SoldUsedCarField = ({ control, reservedCars, onSelect }) => {
     </FieldFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.md },
+});

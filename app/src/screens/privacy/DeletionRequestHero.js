@@ -9,16 +9,18 @@ import { getSubjectName } from './getSubjectName';
 export const DeletionRequestHero = ({ request }) => {
   const { t } = useTranslation();
   return (
-    <Row>
-      <Column gap="xs" flex={1}>
-        <AppText variant="title" numberOfLines={2}>
-          {getSubjectName(request)}
-        </AppText>
-        <AppText colour="secondary">
-          {joinDetails(t(`privacy.subjectKinds.${request.subject_kind}`), request.org_name)}
-        </AppText>
-      </Column>
-      <DeletionBadge request={request} />
-    </Row>
+    <Column gap="xs">
+      <AppText variant="title" numberOfLines={2}>
+        {getSubjectName(request)}
+      </AppText>
+      <Row>
+        <Column flex={1}>
+          <AppText colour="secondary">
+            {joinDetails(t(`privacy.subjectKinds.${request.subject_kind}`), request.org_name)}
+          </AppText>
+        </Column>
+        <DeletionBadge request={request} />
+      </Row>
+    </Column>
   );
 };

@@ -1,17 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Row } from '../../components/layout/Row';
-import { VehicleBackdrop } from '../../components/vehicles/VehicleBackdrop';
-import { VehicleImage } from '../../components/vehicles/VehicleImage';
-
-const THUMBNAIL_WIDTH = 104;
+import { VehicleThumbnail } from '../../components/vehicles/VehicleThumbnail';
 
 /** A small picture of `car`, which has `body_style` and `colour_hex`, beside its description. */
 export const CarSummary = ({ car, title, caption, price, trailing }) => (
   <Row>
-    <VehicleBackdrop style={styles.thumbnail}>
-      <VehicleImage bodyStyle={car.body_style} colourHex={car.colour_hex} />
-    </VehicleBackdrop>
+    <VehicleThumbnail car={car} />
     <View style={styles.text}>
       <AppText variant="row" numberOfLines={2}>
         {title}
@@ -26,6 +21,5 @@ export const CarSummary = ({ car, title, caption, price, trailing }) => (
 );
 
 const styles = StyleSheet.create({
-  thumbnail: { width: THUMBNAIL_WIDTH, maxWidth: '32%' },
   text: { flex: 1 },
 });

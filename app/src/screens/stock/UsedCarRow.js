@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getUsedCarTitle } from '@showlane/domain/stock/getUsedCarTitle';
 import { ListRow } from '../../components/common/ListRow';
-import { VehicleBackdrop } from '../../components/vehicles/VehicleBackdrop';
-import { VehicleImage } from '../../components/vehicles/VehicleImage';
-
-const THUMBNAIL_WIDTH = 92;
+import { VehicleThumbnail } from '../../components/vehicles/VehicleThumbnail';
 
 /** A ListRow that opens a car. */
 export const UsedCarRow = ({ car, ...rowProps }) => {
@@ -14,15 +11,7 @@ export const UsedCarRow = ({ car, ...rowProps }) => {
     <ListRow
       hasChevron
       title={getUsedCarTitle(car)}
-      leading={
-        <VehicleBackdrop>
-          <VehicleImage
-            bodyStyle={car.body_style}
-            colourHex={car.colour_hex}
-            width={THUMBNAIL_WIDTH}
-          />
-        </VehicleBackdrop>
-      }
+      leading={<VehicleThumbnail car={car} />}
       onPress={() => navigation.push('UsedCarDetail', { usedCarId: car.id })}
       {...rowProps}
     />

@@ -13,6 +13,11 @@ import { getUsedCar } from './usedCarQueries.js';
 import { createUsedCar, editUsedCar, restockUsedCar } from './usedCarService.js';
 
 // Salespeople write trade-ins and reservations, so the services check manageStock field by field.
+const buildWriteOptions = (body) => ({
+  config: { permission: 'writeProspects' },
+  schema: { params: idParamsSchema, body },
+});
+
 export default async function registerUsedCarRoutes(server) {
   server.get(
     '/used-cars',
@@ -43,40 +48,22 @@ export default async function registerUsedCarRoutes(server) {
       ),
   );
 
-  server.patch(
-    '/used-cars/:id',
-    {
-      config: { permission: 'writeProspects' },
-      schema: { params: idParamsSchema, body: updateUsedCarSchema },
-    },
-    (request) =>
-      request.runUserTransaction((transaction, user) =>
-        editUsedCar(transaction, user, request.params.id, request.body),
-      ),
+  server.patch('/used-cars/:id', buildWriteOptions(updateUsedCarSchema), (request) =>
+    request.runUserTransaction((transaction, user) =>
+      editUsedCar(transaction, user, request.params.id, request.body),
+    ),
   );
 
-  server.post(
-    '/used-cars/:id/restock',
-    {
-      config: { permission: 'writeProspects' },
-      schema: { params: idParamsSchema, body: usedCarSchema },
-    },
-    (request) =>
-      request.runUserTransaction((transaction, user) =>
-        restockUsedCar(transaction, user, request.params.id, request.body),
-      ),
+  server.post('/used-cars/:id/restock', buildWriteOptions(usedCarSchema), (request) =>
+    request.runUserTransaction((transaction, user) =>
+      restockUsedCar(transaction, user, request.params.id, request.body),
+    ),
   );
 
-  server.post(
-    '/used-cars/:id/reserve',
-    {
-      config: { permission: 'writeProspects' },
-      schema: { params: idParamsSchema, body: reserveUsedCarSchema },
-    },
-    (request) =>
-      request.runUserTransaction((transaction, user) =>
-        reserveUsedCar(transaction, user, request.params.id, request.body),
-      ),
+  server.post('/used-cars/:id/reserve', buildWriteOptions(reserveUsedCarSchema), (request) =>
+    request.runUserTransaction((transaction, user) =>
+      reserveUsedCar(transaction, user, request.params.id, request.body),
+    ),
   );
 
   server.post(

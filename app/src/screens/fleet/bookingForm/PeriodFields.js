@@ -2,7 +2,7 @@ import { buildPeriod, getDurationMinutes } from '@showlane/domain/fleet/bookingP
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { isBefore } from 'date-fns/isBefore';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '../../../components/common/ChipGroup';
+import { FilterPills } from '../../../components/common/FilterPills';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { Column } from '../../../components/layout/Column';
 import { TwoColumns } from '../../../components/layout/TwoColumns';
@@ -46,7 +46,7 @@ export const PeriodFields = ({ control, kind, period, now, onChange }) => {
           />
         }
       />
-      <ChipGroup
+      <FilterPills
         label={t('fleet.form.length')}
         options={LENGTH_MINUTES[kind].map((value) => ({
           value,

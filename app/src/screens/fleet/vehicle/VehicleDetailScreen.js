@@ -1,5 +1,6 @@
 import { getDetailedVehicleStatus, isVehicleBookable } from '@showlane/domain/fleet/fleetStatus';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/feedback/Notice';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { TwoColumns } from '../../../components/layout/TwoColumns';
 import { VehicleFallbackScreen } from '../../../components/vehicles/VehicleFallbackScreen';
@@ -11,7 +12,7 @@ import { useVehicle } from '../../../hooks/useVehicles';
 import { getQueryRecord } from '../../../utils/getQueryRecord';
 import { joinDetails } from '../../../utils/joinDetails';
 import { FleetStatusBadge } from '../FleetStatusBadge';
-import { OutOfServiceNotice } from './OutOfServiceNotice';
+import { ReturnToServiceBar } from './ReturnToServiceBar';
 import { VehicleActionBar } from './VehicleActionBar';
 import { VehicleBookingsSection } from './VehicleBookingsSection';
 import { VehicleFigures } from './VehicleFigures';
@@ -32,6 +33,10 @@ export const VehicleDetailScreen = ({ route }) => {
   if (!vehicle) return <VehicleFallbackScreen title={t('fleet.vehicle.title')} query={query} />;
 
   const status = getDetailedVehicleStatus(vehicle, now);
+  const isBookable = isVehicleBookable(vehicle);
+  const footer = isBookable
+    ? canWriteBookings && <VehicleActionBar vehicle={vehicle} status={status} date={date} />
+    : canManageFleet && <ReturnToServiceBar vehicle={vehicle} />;
 
   return (
     <ScrollScreen
@@ -47,15 +52,14 @@ export const VehicleDetailScreen = ({ route }) => {
           <VehicleFigures vehicle={vehicle} />
         </>
       }
-      footer={
-        canWriteBookings &&
-        isVehicleBookable(vehicle) && (
-          <VehicleActionBar vehicle={vehicle} status={status} date={date} />
-        )
-      }
+      footer={footer}
       onRefresh={() => Promise.all([query.refetch(), upcomingQuery.refetch(), pastQuery.refetch()])}
     >
-      {!isVehicleBookable(vehicle) && <OutOfServiceNotice vehicle={vehicle} />}
+      {!isBookable && (
+        <Notice
+          message={t(vehicle.active ? 'errors.vehicle_in_maintenance' : 'errors.vehicle_inactive')}
+        />
+      )}
       <TwoColumns
         start={<VehicleBookingsSection period="upcoming" query={upcomingQuery} now={now} />}
         end={<VehicleBookingsSection period="past" query={pastQuery} now={now} />}

@@ -11,26 +11,57 @@ import { SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { StockAgeLabel } from '../StockAgeLabel';
 
+const HeadlineRow = ({ car, label, amount, fallbackText }) => {
+  const { formatPrice } = useFormatters();
+
+  return (
+    <Row justify="space-between" style={styles.headline}>
+      <Column gap="xs">
+        <AppText variant="row">{label}</AppText>
+        <StockAgeLabel car={car} />
+      </Column>
+      {amount ? (
+        <AppText variant="figure" colour={isForSale(car) ? 'accentText' : 'text'}>
+          {formatPrice(amount)}
+        </AppText>
+      ) : (
+        <AppText colour="secondary">{fallbackText}</AppText>
+      )}
+    </Row>
+  );
+};
+
+/** Leads with the appraisal until the car has an asking price. */
 export const PriceSection = ({ car }) => {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const margin = car.status !== 'sold' && calculateMargin(car);
 
+  if (car.status === 'appraised' && !car.asking) {
+    return (
+      <RowSection title={t('stock.detail.price')}>
+        <HeadlineRow
+          car={car}
+          label={t('stock.detail.appraisal')}
+          amount={car.appraisal}
+          fallbackText={t(
+            car.is_awaiting_appraisal
+              ? 'stock.detail.appraisalPending'
+              : 'stock.detail.appraisalDone',
+          )}
+        />
+      </RowSection>
+    );
+  }
+
   return (
     <RowSection title={t('stock.detail.price')}>
-      <Row justify="space-between" style={styles.asking}>
-        <Column gap="xs">
-          <AppText variant="row">{t('stock.fields.asking')}</AppText>
-          <StockAgeLabel car={car} />
-        </Column>
-        {car.asking ? (
-          <AppText variant="figure" colour={isForSale(car) ? 'accentText' : 'text'}>
-            {formatPrice(car.asking)}
-          </AppText>
-        ) : (
-          <AppText colour="secondary">{t('stock.notPriced')}</AppText>
-        )}
-      </Row>
+      <HeadlineRow
+        car={car}
+        label={t('stock.fields.asking')}
+        amount={car.asking}
+        fallbackText={t('stock.notPriced')}
+      />
       {car.appraisal && (
         <DetailRow label={t('stock.fields.appraisal')} value={formatPrice(car.appraisal)} />
       )}
@@ -46,5 +77,5 @@ export const PriceSection = ({ car }) => {
 };
 
 const styles = StyleSheet.create({
-  asking: { flexWrap: 'wrap', paddingVertical: SPACING.lg },
+  headline: { flexWrap: 'wrap', paddingVertical: SPACING.lg },
 });

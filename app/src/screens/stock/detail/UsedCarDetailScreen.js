@@ -1,18 +1,16 @@
 import { getUsedCarTitle } from '@showlane/domain/stock/getUsedCarTitle';
 import { canEditCarDetails } from '@showlane/domain/stock/usedCarAccess';
 import { isForSale } from '@showlane/domain/stock/usedCarStatus';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '../../../components/common/RoundButton';
-import { Notice } from '../../../components/feedback/Notice';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { TwoColumns } from '../../../components/layout/TwoColumns';
 import { VehicleFallbackScreen } from '../../../components/vehicles/VehicleFallbackScreen';
 import { VehicleHero } from '../../../components/vehicles/VehicleHero';
-import { useCurrentUser, usePermission } from '../../../contexts/AuthContext';
+import { useCurrentUser } from '../../../contexts/AuthContext';
 import { useFormatMileage } from '../../../hooks/useFormatMileage';
 import { useUsedCar } from '../../../hooks/useUsedCars';
 import { getQueryRecord } from '../../../utils/getQueryRecord';
@@ -33,7 +31,6 @@ export const UsedCarDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const formatMileage = useFormatMileage();
   const user = useCurrentUser();
-  const canManageStock = usePermission('manageStock');
   const shareListing = useShareListing();
   const [pricePurpose, setPricePurpose] = useState(null);
   const query = useUsedCar(usedCarId);
@@ -75,9 +72,6 @@ export const UsedCarDetailScreen = ({ navigation, route }) => {
       }
       onRefresh={query.refetch}
     >
-      {car.is_awaiting_appraisal && !canManageStock && (
-        <Notice icon={Hourglass} message={t('stock.detail.awaitingAppraisal')} />
-      )}
       <TwoColumns
         start={
           <>

@@ -1,7 +1,7 @@
 import { addDaysToDate } from '@showlane/domain/common/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '../../../components/common/ChipGroup';
+import { FilterPills } from '../../../components/common/FilterPills';
 import { QueryContent } from '../../../components/feedback/QueryContent';
 import { DatePicker } from '../../../components/forms/DatePicker';
 import { Section } from '../../../components/layout/Section';
@@ -36,7 +36,7 @@ export const ResultsSection = ({ meetingDate, date, onChangeDate }) => {
 
   return (
     <Section title={t('meetings.resultsFor', { date: formatWeekdayDate(date) })}>
-      <ChipGroup
+      <FilterPills
         label={t('meetings.resultsDay')}
         options={options}
         value={isOtherDay ? OTHER_DAY : date}

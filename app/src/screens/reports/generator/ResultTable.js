@@ -16,6 +16,8 @@ import { SortButton } from '../SortButton';
 const ROW_HEIGHT = 48;
 const MIN_COLUMN_WIDTH = 56;
 const MAX_HEADING_WIDTH = 128;
+// More metrics scroll on a phone anyway, so the names can take more room.
+const MAX_FITTING_METRIC_COUNT = 3;
 
 // Every cell has one height, so that the fixed names line up with the scrolling figures.
 const Cell = ({ style, children }) => {
@@ -69,7 +71,7 @@ export const ResultTable = ({ level, metrics, rows, totals, sort, onToggleSort }
         <IconLabel icon={MoveHorizontal} label={t('reports.generator.swipeHint')} />
       )}
       <Card isPadded={false} style={styles.table}>
-        <View style={styles.names}>
+        <View style={metrics.length > MAX_FITTING_METRIC_COUNT ? styles.wideNames : styles.names}>
           <Cell style={styles.headingCell}>
             <AppText variant="captionStrong" colour="secondary">
               {t(`levels.${level}`)}
@@ -101,6 +103,7 @@ export const ResultTable = ({ level, metrics, rows, totals, sort, onToggleSort }
 const styles = StyleSheet.create({
   table: { flexDirection: 'row', paddingHorizontal: SPACING.md },
   names: { width: '28%' },
+  wideNames: { width: '36%' },
   columns: { flexGrow: 1 },
   column: { flexGrow: 1, minWidth: MIN_COLUMN_WIDTH },
   cell: { justifyContent: 'center', borderTopWidth: 1 },

@@ -24,6 +24,9 @@ const buildProject = (platform, testMatch) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // With an empty cache, each further worker would transform the same 2,000 files again.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '1GB',
   // Only the device adapters differ by platform.
   projects: [
     buildProject('ios', '<rootDir>/test/**/*.test.js'),

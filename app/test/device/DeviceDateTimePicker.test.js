@@ -3,7 +3,9 @@ import NativeDateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { Portal } from 'react-native-paper';
 import { ThemeProvider } from '../../src/contexts/ThemeContext';
+import { ToastProvider } from '../../src/contexts/ToastContext';
 import '../../src/locales/i18n';
 import { DeviceDateTimePicker } from '../../src/services/device/DeviceDateTimePicker';
 
@@ -18,14 +20,18 @@ const PICKED_DATE = new Date('2027-03-02T10:00:00Z');
 function renderPicker(onConfirm) {
   render(
     <ThemeProvider>
-      <DeviceDateTimePicker
-        mode="date"
-        title="Date"
-        value={new Date(0)}
-        timeZone="Europe/Dublin"
-        onConfirm={onConfirm}
-        onDismiss={jest.fn()}
-      />
+      <ToastProvider>
+        <Portal.Host>
+          <DeviceDateTimePicker
+            mode="date"
+            title="Date"
+            value={new Date(0)}
+            timeZone="Europe/Dublin"
+            onConfirm={onConfirm}
+            onDismiss={jest.fn()}
+          />
+        </Portal.Host>
+      </ToastProvider>
     </ThemeProvider>,
   );
   return Platform.select({ android: DateTimePickerAndroid.open, ios: NativeDateTimePicker }).mock

@@ -1,8 +1,9 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { Platform, ReactNativeVersion } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('./reanimatedMock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -24,5 +25,13 @@ jest.mock('axios', () => {
 
 // The preset reports version 1000, for which React Navigation uses an API that is deprecated in ours.
 Platform.constants.reactNativeVersion = ReactNativeVersion;
+
+// A query's garbage collection timer outlasts its test, and must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timeoutId) => clearTimeout(timeoutId),
+  clearInterval: (intervalId) => clearInterval(intervalId),
+});
 
 configure({ asyncUtilTimeout: 15_000 });

@@ -1,24 +1,24 @@
 import isEmpty from 'lodash/isEmpty';
-import pickBy from 'lodash/pickBy';
 import { useEffect, useEffectEvent } from 'react';
+import { pickChangedValues } from '../utils/pickChangedValues';
 import { useDraft } from './useDraft';
 
 /**
- * Keeps the changed fields of a form that saves through the outbox on the device, as they are
- * typed. Returns `removeDraft`.
+ * Keeps a form's changed fields on the device as they are typed, until the outbox has them or,
+ * if `usesOutbox` is false, until the server has. Returns `removeDraft`.
  */
-export function useFormDraft(form, key) {
+export function useFormDraft(form, key, { usesOutbox = true } = {}) {
   const { isLoaded, draft, saveDraft, removeDraft } = useDraft(key);
   const { subscribe, reset, getValues, formState } = form;
   // A draft that outlived a kill in mid-request would be saved again, as a second record.
-  const isInOutbox = form.isSaving || form.isSaved;
+  const isStoredElsewhere = form.isSaved || (usesOutbox && form.isSaving);
 
   const restoreDraft = useEffectEvent(() => {
     if (draft) reset({ ...getValues(), ...draft }, { keepDefaultValues: true });
   });
 
   const storeDraft = useEffectEvent(() => {
-    const changes = pickBy(getValues(), (value, name) => value !== formState.defaultValues[name]);
+    const changes = pickChangedValues(getValues(), formState.defaultValues);
     return isEmpty(changes) ? removeDraft() : saveDraft(changes);
   });
 
@@ -27,14 +27,14 @@ export function useFormDraft(form, key) {
   }, [isLoaded]);
 
   useEffect(() => {
-    if (!isLoaded || isInOutbox) return undefined;
+    if (!isLoaded || isStoredElsewhere) return undefined;
     storeDraft();
     return subscribe({ formState: { values: true }, callback: ({ name }) => name && storeDraft() });
-  }, [isLoaded, isInOutbox, subscribe]);
+  }, [isLoaded, isStoredElsewhere, subscribe]);
 
   useEffect(() => {
-    if (isInOutbox) removeDraft();
-  }, [isInOutbox, removeDraft]);
+    if (isStoredElsewhere) removeDraft();
+  }, [isStoredElsewhere, removeDraft]);
 
   return removeDraft;
 }

@@ -11,6 +11,7 @@ import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
+import { pickChangedValues } from '../../utils/pickChangedValues';
 
 const getProspectId = (resource, record) =>
   resource === 'prospects' ? record.id : record.prospect_id;
@@ -31,7 +32,7 @@ export const buildCreateWrite = (resource, { id, ...changes }, displayedValues) 
 
 /** Keeps only the `values` that differ from `record`, so that edits to other fields survive. */
 export function buildUpdateWrite(resource, record, values) {
-  const changes = pickBy(values, (value, field) => value !== undefined && value !== record[field]);
+  const changes = pickChangedValues(values, record);
   return {
     resource,
     operation: 'update',

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildEventDetails } from '../../src/services/sync/calendarEvents';
+import omit from 'lodash/omit';
 import { buildActivity } from '../support/records';
 import {
   setUpActivity,
@@ -22,7 +22,7 @@ describe('one event remains', () => {
     const { phone, activity } = await setUpSyncedActivity();
     activity.calendar_event_id = await phone.calendar.createEvent(
       'personal',
-      buildEventDetails(activity),
+      omit(phone.listEvents()[0], 'id'),
     );
 
     await phone.runSync();

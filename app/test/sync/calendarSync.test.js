@@ -1,4 +1,4 @@
-import { buildEventDetails } from '../../src/services/sync/calendarEvents';
+import { buildEventDetails, buildEventNotes } from '../../src/services/sync/calendarEvents';
 import { DROP_CONNECTION, FakeApiError } from '../support/fakeApiErrors';
 import { buildActivity } from '../support/records';
 import { startFakeApi } from '../support/startFakeApi';
@@ -13,14 +13,14 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('from the app to the calendar', () => {
   it("creates an event with the prospect's name, the type and a link", async () => {
-    const { phone, activity } = await setUpSyncedActivity();
+    const { fakeApi, phone, activity } = await setUpSyncedActivity();
 
     expect(phone.listEvents()).toMatchObject([
       {
         id: activity.calendar_event_id,
         title: 'Call · Priya Raman',
         startsAt: activity.due_at,
-        notes: expect.stringContaining(`showlane://prospects/${activity.prospect_id}`),
+        notes: expect.stringContaining(`${fakeApi.url}/open/prospects/${activity.prospect_id}`),
       },
     ]);
   });
@@ -77,10 +77,12 @@ describe('from the app to the calendar', () => {
 
   it("leaves other events and another user's events alone", async () => {
     const phone = await startDevice(await startFakeApi());
+    const colleagueActivity = buildActivity({ user_id: 'other' });
     const colleagueEvent = {
       id: 'colleague',
       calendarId: 'personal',
-      ...buildEventDetails(buildActivity({ user_id: 'other' })),
+      notes: buildEventNotes(colleagueActivity, 'https://api.example.com'),
+      ...buildEventDetails(colleagueActivity),
     };
     const events = [colleagueEvent, { ...colleagueEvent, id: 'dentist', notes: 'Dentist' }];
     phone.calendar.setState({ events });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import noop from 'lodash/noop';
 import { DEV_PASSWORD } from '../../../dev/accounts';
-import { buildEventDetails } from '../../src/services/sync/calendarEvents';
+import { buildEventNotes } from '../../src/services/sync/calendarEvents';
 import { createFakeServices } from '../support/createFakeServices';
 import { FakeApiError } from '../support/fakeApiErrors';
 import { buildActivity, buildProspect } from '../support/records';
@@ -99,7 +99,7 @@ describe("a calendar event's link", () => {
     const services = createFakeServices();
     const prospect = buildProspect({ name: 'Marco Bellini' });
     fakeApi.prospects.set(prospect.id, prospect);
-    const { notes } = buildEventDetails(buildActivity({ prospect_id: prospect.id }));
+    const notes = buildEventNotes(buildActivity({ prospect_id: prospect.id }), fakeApi.url);
     services.links.getInitialUrl.mockResolvedValue(notes.match(/showlane:\S+/)[0]);
     renderApp(fakeApi, services);
 

@@ -2,14 +2,18 @@ import { isTestDrive } from '@showlane/domain/activities/agendaItemState';
 import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
+import { buildEventNotes } from './calendarEvents';
 import { buildUpdateWrite } from './outboxEntries';
 
 const getItemResource = (item) => (isTestDrive(item) ? 'bookings' : 'activities');
 
-async function writeEvent({ write, event }, { calendar, calendarId, timeZone }) {
-  if (!event) return calendar.createEvent(calendarId, { ...write, timeZone });
+async function writeEvent({ item, write, event }, { calendar, calendarId, timeZone, apiUrl }) {
+  if (!event) {
+    const notes = buildEventNotes(item, apiUrl);
+    return calendar.createEvent(calendarId, { ...write, notes, timeZone });
+  }
   // The notes are left alone, since the user may have added to them.
-  await calendar.updateEvent(event, omit(write, 'notes'));
+  await calendar.updateEvent(event, write);
   return event.id;
 }
 
@@ -31,7 +35,7 @@ async function applyStep(step, previousLink, context) {
     await queueItemChanges(context.outbox, item, { calendar_event_id: eventId });
   }
   return {
-    ...omit(write, 'notes'),
+    ...write,
     eventId,
     calendarId: event?.calendarId ?? context.calendarId,
     item: { ...pick(item, 'id', 'type', 'prospect_id'), calendar_event_id: eventId },

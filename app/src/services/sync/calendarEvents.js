@@ -4,27 +4,31 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import { i18n } from '../../locales/i18n';
 import { buildRecordLink } from '../../navigation/deepLinks';
 
-// The link in an event's notes opens the record, and also marks the event as ours and says whose.
+// The app link in an event's notes opens the record, and also marks the event as ours and says whose.
 const MARKER_PATTERN = /showlane:\/\/\w+\/[\w-]+\/events\/([\w-]+)\/([\w-]+)/;
 
-/** Returns `{ title, notes, startsAt, endsAt }` for an agenda item. Calendars keep whole minutes. */
+/** Returns `{ title, startsAt, endsAt }` for an agenda item. Calendars keep whole minutes. */
 export function buildEventDetails(item) {
-  const recordLink = isTestDrive(item)
-    ? buildRecordLink('bookings', item.id)
-    : buildRecordLink('prospects', item.prospect_id);
   const startTime = startOfMinute(item.due_at);
-
   return {
     title: i18n.t('calendar.eventTitle', {
       type: i18n.t(`activityTypes.${item.type}`),
       name: item.prospect_name,
     }),
-    notes: i18n.t('calendar.eventNotes', {
-      link: `${recordLink}/events/${item.user_id}/${item.id}`,
-    }),
     startsAt: startTime.toISOString(),
     endsAt: addMinutes(startTime, item.duration_minutes).toISOString(),
   };
+}
+
+/** Some calendar apps make only web links tappable, so the server redirects one to the app. */
+export function buildEventNotes(item, apiUrl) {
+  const [resource, id] = isTestDrive(item)
+    ? ['bookings', item.id]
+    : ['prospects', item.prospect_id];
+  return i18n.t('calendar.eventNotes', {
+    webLink: `${apiUrl}/open/${resource}/${id}`,
+    appLink: `${buildRecordLink(resource, id)}/events/${item.user_id}/${item.id}`,
+  });
 }
 
 /** Keeps the events that Showlane made for `userId`, and adds each one's `itemId`. */

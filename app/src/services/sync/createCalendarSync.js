@@ -24,6 +24,7 @@ const getSearchRange = () => ({
  */
 export function createCalendarSync({
   user,
+  apiUrl,
   calendar,
   outbox,
   userStorage,
@@ -49,6 +50,7 @@ export function createCalendarSync({
       calendar,
       calendarId,
       outbox,
+      apiUrl,
       timeZone: user.organisation.time_zone,
       writeLinks: (changedLinks) => userStorage.writeValue(LINKS_KEY, changedLinks),
     });

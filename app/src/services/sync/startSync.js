@@ -35,6 +35,7 @@ export async function startSync({ services, api, queryClient, user }) {
 
   const calendarSync = createCalendarSync({
     user,
+    apiUrl: api.defaults.baseURL,
     calendar,
     outbox,
     userStorage,

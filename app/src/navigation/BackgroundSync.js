@@ -4,6 +4,7 @@ import { useErasurePurge } from '../hooks/useErasurePurge';
 import { useProfileRefresh } from '../hooks/useProfileRefresh';
 import { useOwnOpenProspects } from '../hooks/useProspectList';
 import { useSyncTriggers } from '../hooks/useSyncTriggers';
+import { useToday } from '../hooks/useToday';
 
 const OfflinePrefetch = () => {
   useCatalogue();
@@ -17,5 +18,7 @@ export const BackgroundSync = () => {
   useProfileRefresh();
   useSyncTriggers();
   useErasurePurge();
-  return usePermission('writeProspects') && <OfflinePrefetch />;
+  // On a slow link, the prefetch would take bandwidth from the first screen.
+  const { isPending: isTodayPending } = useToday();
+  return usePermission('writeProspects') && !isTodayPending && <OfflinePrefetch />;
 };

@@ -14,6 +14,8 @@ import { Grid } from './Grid';
 
 // The visible rows, and one screenful on each side.
 const MOUNTED_SCREEN_COUNT = 3;
+// Enough for a phone's first frame. FlatList then fills the window, and never unmounts these.
+const INITIAL_CARD_COUNT = 6;
 
 const NextPageStatus = ({ query }) => {
   const { t } = useTranslation();
@@ -65,6 +67,7 @@ export const PagedList = ({
       ListEmptyComponent={items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
       ListFooterComponent={<NextPageStatus query={query} />}
       onEndReached={handleEndReached}
+      initialNumToRender={Math.ceil(INITIAL_CARD_COUNT / cellsPerRow)}
       windowSize={MOUNTED_SCREEN_COUNT}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

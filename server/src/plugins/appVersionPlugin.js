@@ -7,9 +7,10 @@ export const appVersionPlugin = fastifyPlugin(async (server, { config }) => {
   const { minimumAppVersion } = config;
 
   server.addHook('onRequest', async (request) => {
-    if (request.routeOptions.config.acceptsAnyAppVersion) return;
+    const versionHeader = request.headers['x-app-version'];
+    if (!versionHeader || request.routeOptions.config.acceptsAnyAppVersion) return;
 
-    const appVersion = semver.valid(request.headers['x-app-version']);
+    const appVersion = semver.valid(versionHeader);
     if (appVersion && semver.lt(appVersion, minimumAppVersion)) {
       const message = `x-app-version ${appVersion} is below the minimum ${minimumAppVersion}`;
       throw new ApiError(426, 'update_required', message, { minimum_version: minimumAppVersion });

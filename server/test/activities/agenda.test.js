@@ -8,6 +8,7 @@ import {
   createUser,
   updateRow,
 } from '../support/factories.js';
+import { createBooking, createVehicle } from '../support/fleetFactories.js';
 import { setUpTestContext } from '../support/setUpTestContext.js';
 
 const context = await setUpTestContext();
@@ -72,6 +73,20 @@ describe('GET /calendar-items', () => {
 });
 
 describe('GET /today', () => {
+  it('lists a prospect with no next step although a test drive has no prospect', async () => {
+    const salesperson = await createUser(context);
+    const prospect = await createProspect(salesperson);
+    await createDoneActivity(salesperson, prospect, '2026-01-05T10:00:00Z');
+    await createBooking(salesperson, await createVehicle(context, salesperson));
+
+    const { body } = await salesperson.api.get('/today');
+
+    assert.deepEqual(
+      body.prospects_without_next_step.map(({ id }) => id),
+      [prospect.id],
+    );
+  });
+
   it('includes an overdue activity but not a completed one', async () => {
     const salesperson = await createUser(context);
     const prospect = await createProspect(salesperson);

@@ -1,6 +1,10 @@
-import { countUnreadNewsItems, findLatestNewsItem } from './newsQueries.js';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { selectLatestNewsItem, selectUnreadCount } from './newsQueries.js';
 
-export const getNewsToday = async (transaction) => ({
-  latest_news: (await findLatestNewsItem(transaction)) ?? null,
-  unread_news_count: await countUnreadNewsItems(transaction),
-});
+export const getNewsToday = (transaction) =>
+  transaction
+    .selectNoFrom([
+      jsonObjectFrom(selectLatestNewsItem(transaction)).as('latest_news'),
+      selectUnreadCount(transaction).as('unread_news_count'),
+    ])
+    .executeTakeFirstOrThrow();

@@ -38,14 +38,11 @@ const selectNewsItems = (transaction) =>
       sql`NOT ${IS_UNREAD}`.as('is_read'),
     ]);
 
-export async function countUnreadNewsItems(transaction) {
-  const [{ unread_count: unreadCount }] = await transaction
+export const selectUnreadCount = (transaction) =>
+  transaction
     .selectFrom('news_items')
     .select(({ fn }) => fn.countAll().as('unread_count'))
-    .where(IS_UNREAD)
-    .execute();
-  return unreadCount;
-}
+    .where(IS_UNREAD);
 
 /** Returns a page of items, newest first, with the `unread_count` of all kinds. */
 export async function listNewsItems(transaction, { kind, ...pageQuery }) {
@@ -55,7 +52,7 @@ export async function listNewsItems(transaction, { kind, ...pageQuery }) {
     NEWS_KEYSET,
     pageQuery,
   );
-  return { ...page, unread_count: await countUnreadNewsItems(transaction) };
+  return { ...page, ...(await selectUnreadCount(transaction).executeTakeFirstOrThrow()) };
 }
 
 // One index lookup for each organisation that addresses the user, whatever other dealers publish.
@@ -64,12 +61,11 @@ const LATEST_IDS = sql`ARRAY(
   FROM list_organisation_ancestors(get_current_org_id()) AS ancestor
 )`;
 
-export const findLatestNewsItem = (transaction) =>
+export const selectLatestNewsItem = (transaction) =>
   selectNewsItems(transaction)
     .where('news_items.id', '=', sql`ANY (${LATEST_IDS})`)
     .orderBy('published_at', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+    .limit(1);
 
 export const getNewsItem = (transaction, id) =>
   selectNewsItems(transaction)

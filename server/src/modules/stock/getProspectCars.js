@@ -3,12 +3,15 @@ import { TRADE_IN_OFFER_COLUMN, USED_CAR_COLUMNS } from './usedCarQueries.js';
 
 const LINK_COLUMNS = ['trade_in_prospect_id', 'reserved_prospect_id'];
 
+export const selectLinkedCars = (transaction, prospectId) =>
+  transaction
+    .selectFrom('used_cars')
+    .where(({ eb, or }) => or(LINK_COLUMNS.map((column) => eb(column, '=', prospectId))));
+
 /** Returns the cars of a prospect that the caller can see. No role receives an appraisal here. */
 export async function getProspectCars(transaction, prospectId) {
-  const cars = await transaction
-    .selectFrom('used_cars')
+  const cars = await selectLinkedCars(transaction, prospectId)
     .select([...USED_CAR_COLUMNS, ...LINK_COLUMNS, TRADE_IN_OFFER_COLUMN])
-    .where(({ eb, or }) => or(LINK_COLUMNS.map((column) => eb(column, '=', prospectId))))
     .orderBy('arrived_at')
     .execute();
 

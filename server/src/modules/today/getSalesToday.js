@@ -2,6 +2,7 @@ import { hasPermission } from '@showlane/domain/accounts/permissions';
 import { addDaysToDate, getCurrentDate, getDayBounds } from '@showlane/domain/common/dates';
 import { OPEN_STATUSES } from '@showlane/domain/prospects/prospectStatus';
 import { sql } from 'kysely';
+import partition from 'lodash/partition.js';
 import { fetchLists } from '../../database/fetchLists.js';
 import { selectAgenda, selectOwnAgendaItems } from '../agenda/agendaQueries.js';
 
@@ -23,18 +24,26 @@ const selectOverdueActivities = (transaction, user, currentDate) =>
 const selectOpenProspects = (transaction, user) =>
   transaction
     .selectFrom('prospects')
-    .select(['id', 'name', 'phone', 'email', 'source', 'status', 'created_at', 'last_contacted_at'])
-    .select(({ eb, selectFrom }) =>
-      eb(
-        'id',
-        'in',
-        selectFrom('planned_steps').select('prospect_id').where('owner_id', '=', user.id),
-      ).as('has_next_step'),
-    )
     .where('owner_id', '=', user.id)
     .where('status', 'in', OPEN_STATUSES.map(sql.lit))
     .where('duplicate_of_id', 'is', null)
-    .where('erased_at', 'is', null)
+    .where('erased_at', 'is', null);
+
+/** Selects the open prospects that are new or have no next step. */
+const selectUnattendedProspects = (transaction, user) =>
+  selectOpenProspects(transaction, user)
+    .select(['id', 'name', 'phone', 'email', 'source', 'status', 'created_at', 'last_contacted_at'])
+    .where(({ eb, selectFrom }) =>
+      eb('status', '=', 'new').or(
+        'id',
+        'not in',
+        selectFrom('planned_steps')
+          .select('prospect_id')
+          .where('owner_id', '=', user.id)
+          // One null, from a test drive with no prospect, would make NOT IN match nothing.
+          .where('prospect_id', 'is not', null),
+      ),
+    )
     .orderBy('created_at', 'desc');
 
 export async function getSalesToday(transaction, user) {
@@ -42,20 +51,23 @@ export async function getSalesToday(transaction, user) {
 
   const currentDate = getCurrentDate(user.time_zone);
   const upcomingPeriod = { from: currentDate, to: addDaysToDate(currentDate, UPCOMING_DAY_COUNT) };
-  const { overdueRows, upcomingItems, openProspects } = await fetchLists(transaction, {
-    overdueRows: selectOverdueActivities(transaction, user, currentDate),
-    upcomingItems: selectAgenda(transaction, user, upcomingPeriod),
-    openProspects: selectOpenProspects(transaction, user),
-  });
-
-  const overdueItems = overdueRows.map(({ total_count, ...item }) => item);
-  const uncontactedLeads = openProspects.filter(({ status }) => status === 'new');
-  const prospectsWithoutNextStep = openProspects.filter(
-    (prospect) => prospect.status !== 'new' && !prospect.has_next_step,
+  const { overdueRows, upcomingItems, unattendedProspects, openTotals } = await fetchLists(
+    transaction,
+    {
+      overdueRows: selectOverdueActivities(transaction, user, currentDate),
+      upcomingItems: selectAgenda(transaction, user, upcomingPeriod),
+      unattendedProspects: selectUnattendedProspects(transaction, user),
+      openTotals: selectOpenProspects(transaction, user).select(sql`count(*)`.as('open_count')),
+    },
   );
 
+  const overdueItems = overdueRows.map(({ total_count, ...item }) => item);
+  const [uncontactedLeads, prospectsWithoutNextStep] = partition(unattendedProspects, {
+    status: 'new',
+  });
+
   return {
-    open_count: openProspects.length,
+    open_count: openTotals[0].open_count,
     agenda_items: [...overdueItems, ...upcomingItems],
     omitted_overdue_count: (overdueRows[0]?.total_count ?? 0) - overdueRows.length,
     uncontacted_leads: uncontactedLeads.slice(0, MAX_PROSPECT_COUNT),

@@ -6,23 +6,13 @@ import { RoundButton } from '../../components/common/RoundButton';
 import { DashboardSkeleton } from '../../components/feedback/DashboardSkeleton';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { TwoColumns } from '../../components/layout/TwoColumns';
 import { useFollowUp } from '../../hooks/useFollowUp';
 import { useGreeting } from '../../hooks/useGreeting';
 import { useSalesDay } from '../../hooks/useSalesDay';
-import { FleetTodaySection } from '../fleet/FleetTodaySection';
-import { TasksTodaySection } from '../management/TasksTodaySection';
-import { TeamTodaySection } from '../management/TeamTodaySection';
 import { TeamTodayTiles } from '../management/TeamTodayTiles';
-import { NewsTodaySection } from '../news/NewsTodaySection';
 import { OutboxNotice } from '../outbox/OutboxNotice';
-import { StockTodaySection } from '../stock/StockTodaySection';
-import { AppointmentsSection } from './AppointmentsSection';
-import { NextDaySection } from './NextDaySection';
-import { NoNextStepSection } from './NoNextStepSection';
-import { OverdueSection } from './OverdueSection';
+import { ManagerSections, SalespersonSections } from './TodaySections';
 import { TodayTiles } from './TodayTiles';
-import { UncontactedLeads } from './UncontactedLeads';
 
 export const TodayScreen = () => {
   const { t } = useTranslation();
@@ -32,7 +22,7 @@ export const TodayScreen = () => {
   const { query, day } = useSalesDay();
   const team = query.data?.team ?? [];
   const hasTeam = team.length > 0;
-  const isSelling = !hasTeam || day.openCount > 0 || day.appointments.length > 0;
+  const Sections = hasTeam ? ManagerSections : SalespersonSections;
 
   const actions = (
     <>
@@ -59,29 +49,7 @@ export const TodayScreen = () => {
     >
       <OutboxNotice />
       <QueryContent query={query} skeleton={<DashboardSkeleton />}>
-        {(today) => (
-          <TwoColumns
-            start={
-              <>
-                <TeamTodaySection today={today} />
-                {hasTeam && <TasksTodaySection today={today} />}
-                <UncontactedLeads day={day} followUp={followUp} />
-                <StockTodaySection today={today} />
-                {isSelling && <AppointmentsSection day={day} followUp={followUp} />}
-                <OverdueSection day={day} followUp={followUp} />
-              </>
-            }
-            end={
-              <>
-                <FleetTodaySection today={today} />
-                {!hasTeam && <TasksTodaySection today={today} />}
-                {isSelling && <NoNextStepSection day={day} followUp={followUp} />}
-                <NextDaySection day={day} followUp={followUp} />
-                <NewsTodaySection today={today} />
-              </>
-            }
-          />
-        )}
+        {(today) => <Sections today={today} day={day} followUp={followUp} />}
       </QueryContent>
       {followUp.followUpSheet}
     </ScrollScreen>

@@ -1,4 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AppIcon } from './AppIcon';
 import { ListRow } from './ListRow';
 
@@ -7,7 +8,13 @@ export const OptionRow = ({ isSelected, ...rowProps }) => (
   <ListRow
     role="radio"
     aria-checked={isSelected}
-    trailing={isSelected && <AppIcon icon={Check} size="large" colour="accentText" />}
+    trailing={
+      <AppIcon
+        icon={isSelected ? CircleCheck : Circle}
+        size="large"
+        colour={isSelected ? 'accentText' : 'border'}
+      />
+    }
     {...rowProps}
   />
 );

@@ -2,11 +2,9 @@ import { getShowcaseColour } from '@showlane/domain/catalogue/showcaseColour';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/common/AppText';
-import { Card } from '../../components/common/Card';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { HorizontalScroll } from '../../components/layout/HorizontalScroll';
-import { VehicleImage } from '../../components/vehicles/VehicleImage';
+import { VehicleTile } from '../../components/vehicles/VehicleTile';
 import { SPACING } from '../../constants/theme';
 import { useCatalogue } from '../../hooks/useCatalogue';
 
@@ -20,32 +18,22 @@ export const ModelInterestField = ({ control }) => {
   return (
     <FieldFrame label={t('fields.model_interest_id')} error={fieldState.error}>
       <HorizontalScroll>
-        {catalogue.models.map((model) => {
-          const isSelected = model.id === field.value;
-          return (
-            <Card
-              key={model.id}
-              role="radio"
-              aria-checked={isSelected}
-              isSelected={isSelected}
-              onPress={() => field.onChange(isSelected ? null : model.id)}
-              style={styles.card}
-            >
-              <VehicleImage
-                bodyStyle={model.body_style}
-                colourHex={getShowcaseColour(catalogue.options, model.id)}
-              />
-              <AppText variant="captionStrong" align="center" numberOfLines={2}>
-                {model.name}
-              </AppText>
-            </Card>
-          );
-        })}
+        {catalogue.models.map((model) => (
+          <VehicleTile
+            key={model.id}
+            label={model.name}
+            bodyStyle={model.body_style}
+            colourHex={getShowcaseColour(catalogue.options, model.id)}
+            isSelected={model.id === field.value}
+            onPress={() => field.onChange(model.id === field.value ? null : model.id)}
+            style={styles.tile}
+          />
+        ))}
       </HorizontalScroll>
     </FieldFrame>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { width: 104, marginVertical: SPACING.xs, padding: SPACING.sm },
+  tile: { flexGrow: 0, width: 104, marginVertical: SPACING.xs },
 });

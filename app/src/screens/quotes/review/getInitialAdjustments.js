@@ -1,6 +1,7 @@
 import { getUsedCarTitle } from '@showlane/domain/stock/getUsedCarTitle';
+import { toAmountText } from '../../../utils/toAmountText';
 
-const toFieldText = (amount) => (Number(amount) > 0 ? amount.replace(/\.00$/, '') : '');
+const toFieldText = (amount) => (Number(amount) > 0 ? toAmountText(amount) : '');
 
 export const BLANK_TRADE_IN = {
   trade_in_description: '',

@@ -1,11 +1,11 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { buildQuoteReviewSchema } from '@showlane/domain/quotes/quoteSchemas';
 import dropRightWhile from 'lodash/dropRightWhile';
-import pickBy from 'lodash/pickBy';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../contexts/ToastContext';
 import { useAppForm } from '../../../hooks/useAppForm';
+import { pickChangedValues } from '../../../utils/pickChangedValues';
 import { getInitialAdjustments } from './getInitialAdjustments';
 import { useSaveQuote } from './useSaveQuote';
 
@@ -53,7 +53,7 @@ export function useQuoteReviewForm({ review, prospectId, prospect, quoteDraft })
   const storeDraft = (values) =>
     quoteDraft.updateDraft({
       pricing,
-      adjustments: pickBy(values, (value, name) => value !== initialValues[name]),
+      adjustments: pickChangedValues(values, initialValues),
     });
 
   const { subscribe } = form;

@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { Sheet } from '../../src/components/layout/Sheet';
@@ -19,13 +19,15 @@ it('closes the sheet in front on Android back, after the one behind has re-rende
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const onClose = jest.fn();
   const frontSheet = <Sheet title="In front" onClose={onClose} />;
-  const renderSheets = () => (
+  const renderSheets = ({ hasFrontSheet }) => (
     <>
       <Sheet title="Behind" onClose={() => {}} />
-      {frontSheet}
+      {hasFrontSheet && frontSheet}
     </>
   );
-  render(renderSheets(), { wrapper: Providers }).rerender(renderSheets());
+  render(renderSheets({ hasFrontSheet: false }), { wrapper: Providers });
+  screen.rerender(renderSheets({ hasFrontSheet: true }));
+  screen.rerender(renderSheets({ hasFrontSheet: true }));
 
   const [, newestListener] = addEventListener.mock.lastCall;
   newestListener();

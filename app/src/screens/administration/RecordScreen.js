@@ -8,21 +8,19 @@ import { PaneContext } from '../../contexts/PaneContext';
 import { useLayout } from '../../hooks/useLayout';
 
 /**
- * The detail screen of a user or an organisation. Beside its list or in a short window, the
+ * The detail screen of a user, organisation or import. Beside its list or in a short window, the
  * record's name is the header's title. Otherwise it leads the hero, under the back button.
  */
 export const RecordScreen = ({ query, name, summary, hero, children, ...screenProps }) => {
   const { isBesideList } = useContext(PaneContext);
   const isNameInHeader = useLayout().isShort || isBesideList;
 
-  const recordHero = name && (
+  const namedHero = (
     <>
       <Column gap="xs">
-        {!isNameInHeader && (
-          <AppText role="heading" variant="title">
-            {name}
-          </AppText>
-        )}
+        <AppText role="heading" variant="title">
+          {name}
+        </AppText>
         <AppText colour="secondary">{summary}</AppText>
       </Column>
       {hero}
@@ -32,7 +30,8 @@ export const RecordScreen = ({ query, name, summary, hero, children, ...screenPr
   return (
     <ScrollScreen
       title={isNameInHeader && name}
-      hero={recordHero}
+      subtitle={isNameInHeader && summary}
+      hero={name && (isNameInHeader ? hero : namedHero)}
       onRefresh={query.refetch}
       offlineBehaviour="blocked"
       {...screenProps}

@@ -65,7 +65,7 @@ export const NewsForm = ({ newsItem, initialKind }) => {
     },
   });
 
-  const removeDraft = useFormDraft(form, `news.${newsItem?.id ?? 'new'}`);
+  const removeDraft = useFormDraft(form, `news.${newsItem?.id ?? 'new'}`, { usesOutbox: false });
 
   // Field errors show only beside their fields.
   const submitForm = () => {

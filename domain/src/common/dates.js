@@ -9,7 +9,7 @@ import { parseISO } from 'date-fns/parseISO';
 export const toDateString = (dateObject) => lightFormat(dateObject, 'yyyy-MM-dd');
 
 /** Returns a Date whose getters, and so every date-fns function, read `instant` in `timeZone`. */
-export const toZonedDate = (instant, timeZone) => new TZDate(new Date(instant), timeZone);
+const toZonedDate = (instant, timeZone) => new TZDate(new Date(instant), timeZone);
 
 export const getLocalDate = (instant, timeZone) => toDateString(toZonedDate(instant, timeZone));
 

@@ -8,7 +8,7 @@ export const lockUserChanges = (transaction) => acquireTransactionLock(transacti
  * Tells whether `userId` is the only administrator who can sign in. One who has not accepted
  * their invitation does not count. The answer holds until `transaction` ends.
  */
-export async function isLastAdministrator(transaction, userId) {
+async function isLastAdministrator(transaction, userId) {
   await lockUserChanges(transaction);
   const administrators = await transaction
     .selectFrom('users')

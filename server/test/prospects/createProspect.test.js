@@ -106,6 +106,15 @@ describe('POST /prospects', () => {
     assert.equal(response.status, 403);
   });
 
+  it('stores nothing when the owner is refused', async () => {
+    const manager = await createUser(context, { role: 'manager' });
+    const otherDealerUser = await createUser(context);
+
+    await manager.api.post('/prospects', { name: 'Marco Bellini', owner_id: otherDealerUser.id });
+
+    assert.deepEqual((await manager.api.get('/prospects')).body.items, []);
+  });
+
   it('returns 422 when the owner works at another dealer', async () => {
     const manager = await createUser(context, { role: 'manager' });
     const otherDealerUser = await createUser(context);

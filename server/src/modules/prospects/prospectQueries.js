@@ -52,12 +52,14 @@ export const lockProspect = (transaction, id) =>
     .forUpdate()
     .executeTakeFirstOrThrow(() => new NotFoundError('prospect', id));
 
+/** Returns nothing if the id is taken. A concurrent insert of that id is waited for. */
 export const insertProspect = (transaction, values) =>
   transaction
     .insertInto('prospects')
     .values(values)
+    .onConflict((conflict) => conflict.doNothing())
     .returning(RESPONSE_COLUMNS)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
 
 export async function updateProspect(transaction, id, values) {
   await transaction.updateTable('prospects').set(values).where('id', '=', id).execute();

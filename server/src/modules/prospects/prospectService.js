@@ -5,7 +5,7 @@ import isEmpty from 'lodash/isEmpty.js';
 import { isRepeatedCreate } from '../../database/createRecordOnce.js';
 import { assertNoEditConflict } from '../../http/assertNoEditConflict.js';
 import { assertPermission } from '../../http/assertPermission.js';
-import { ApiError, FieldError, RuleError } from '../../http/errors.js';
+import { ApiError, ConflictError, FieldError, RuleError } from '../../http/errors.js';
 import { assertActiveTeamMember } from '../team/teamQueries.js';
 import { getProspect, insertProspect, lockProspect, updateProspect } from './prospectQueries.js';
 
@@ -31,20 +31,18 @@ export async function advanceProspectStatus(transaction, prospect, reachedStatus
   if (status !== prospect.status) await updateProspect(transaction, prospect.id, { status });
 }
 
-async function resolveOwnerId(transaction, user, ownerId = user.id) {
-  if (ownerId !== user.id) {
-    assertPermission(user, 'manageProspects');
-    await assertActiveTeamMember(transaction, { dealerId: user.org_id, userId: ownerId });
+async function getRepeatedProspect(transaction, user, id) {
+  if (!(await isRepeatedCreate(transaction, { table: 'prospects', id, user }))) {
+    throw new ConflictError('already_exists', 'The id belongs to a prospect that is not visible');
   }
-  return ownerId;
+  return getProspect(transaction, id);
 }
 
 export async function createProspect(transaction, user, input) {
-  if (await isRepeatedCreate(transaction, { table: 'prospects', id: input.id, user })) {
-    return { record: await getProspect(transaction, input.id), isCreated: false };
-  }
+  const ownerId = input.owner_id ?? user.id;
+  const isForColleague = ownerId !== user.id;
+  if (isForColleague) assertPermission(user, 'manageProspects');
 
-  const ownerId = await resolveOwnerId(transaction, user, input.owner_id);
   const prospect = await insertProspect(transaction, {
     ...input,
     dealer_id: user.org_id,
@@ -53,6 +51,14 @@ export async function createProspect(transaction, user, input) {
     created_by: user.id,
     ...deriveProspectColumns(input),
   });
+  if (!prospect) {
+    return { record: await getRepeatedProspect(transaction, user, input.id), isCreated: false };
+  }
+
+  // Checked last, so that a repeat still succeeds after its owner is deactivated.
+  if (isForColleague) {
+    await assertActiveTeamMember(transaction, { dealerId: user.org_id, userId: ownerId });
+  }
   return { record: prospect, isCreated: true };
 }
 

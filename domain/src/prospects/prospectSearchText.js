@@ -1,9 +1,12 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { normaliseSearchText } from '../common/searchText.js';
 
+// The second spelling contains both "085 012" and the commonly written "+353 085 012".
 function listPhoneSpellings(phone) {
-  const nationalPhone = parsePhoneNumberFromString(phone).formatNational();
-  return [phone, nationalPhone].map((spelling) => spelling.replace(/\D/g, ''));
+  const phoneNumber = parsePhoneNumberFromString(phone);
+  return [phone, phoneNumber.countryCallingCode + phoneNumber.formatNational()].map((spelling) =>
+    spelling.replace(/\D/g, ''),
+  );
 }
 
 /** Builds the text that search terms are matched against. `phone` is E.164. */

@@ -21,6 +21,7 @@ async function startConfiguring(app, backend, modelName) {
   await createProspect(salesperson, { model_interest_id: model.id });
   await app.signIn(salesperson);
   await openConfigurator(app, { modelName });
+  return model;
 }
 
 test('acceptance 3: a 20,000 model with a 1,000 option at 5% off totals 19,950.00', async ({
@@ -136,4 +137,52 @@ test('a quote asks who it is for without listing other customers', async ({ app,
   const picker = app.getControl('dialog', 'Who is this quote for?');
   await expect(picker).toContainText('Search for them');
   await expect(picker).not.toContainText('Priya Raman');
+});
+
+test('an edit after a lost reply is saved as a revision', async ({ app, backend }) => {
+  await startConfiguring(app, backend, 'Eco');
+  await app.dropNextReply('/quotes');
+  await app.pressButton('Review quote');
+  await app.pressButton('Save quote');
+  await expect(app.getText(/^Saving a quote needs a connection/)).toBeVisible();
+
+  await app.fillField('Dealer discount', '500');
+  await app.pressButton('Save quote');
+
+  await expect(app.getText('Quote Q-1002')).toBeVisible();
+  await expect(app.getText('− €500.00')).toBeVisible();
+});
+
+test('a revision of a quote replaced meanwhile is saved as a separate quote', async ({
+  app,
+  backend,
+}) => {
+  const { salesperson, postQuote } = await createQuoteFixture(backend);
+  const { body: quote } = await postQuote();
+  await app.signIn(salesperson);
+  await app.openProspect('Priya Raman');
+  await app.pressButton(/Q-1001 · /);
+  await app.pressButton('Revise');
+  await app.pressButton(/^Change the deal/);
+  await postQuote({ supersedes_id: quote.id });
+  await app.pressButton('Save quote');
+  await expect(app.getText(/^Q-1002 has since replaced Q-1001/)).toBeVisible();
+
+  await app.pressButton('Save quote');
+
+  await expect(app.getText('Quote Q-1003')).toBeVisible();
+});
+
+test("a draft shows today's price after its model is repriced", async ({ app, backend }) => {
+  const model = await startConfiguring(app, backend, 'Faro');
+  await updateRow(backend, 'models', model.id, { base_price: '40000' });
+  await app.pressButton('Review quote');
+  await app.pressButton('Save quote');
+  await app.pressButton('Review again');
+
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+
+  await expect(app.getControl('button', /Draft · /)).toContainText('€38,000.00');
 });

@@ -3,11 +3,8 @@ import { useApi } from '../contexts/AuthContext';
 import { useServices } from '../contexts/ServicesContext';
 import { createQuote, fetchQuote, fetchQuotePdf } from '../services/api/quoteApi';
 import { useCatalogue } from './useCatalogue';
-import { useDraft } from './useDraft';
 
 const getDetailKey = (id) => ['quotes', 'detail', id];
-
-export const getQuoteDraftKey = (prospectId) => `quote.${prospectId}`;
 
 /** Nothing is fetched when `id` is undefined. */
 export function useQuote(id) {
@@ -46,24 +43,4 @@ export function useShareQuote() {
         content: await fetchQuotePdf(api, quote.id),
       }),
   });
-}
-
-/**
- * A prospect's one unsaved quote: `{ pricing, adjustments, revisedQuoteId }`. `draft` is null if
- * the stored one has another `revisedQuoteId`. Nothing is stored without a `prospectId`.
- */
-export function useQuoteDraft({ prospectId, revisedQuoteId }) {
-  const {
-    isLoaded,
-    draft: storedDraft,
-    saveDraft,
-    removeDraft,
-  } = useDraft(getQuoteDraftKey(prospectId));
-  const draft = storedDraft?.revisedQuoteId === revisedQuoteId ? storedDraft : null;
-
-  function updateDraft(changes) {
-    if (prospectId) saveDraft({ ...draft, ...changes, revisedQuoteId });
-  }
-
-  return { isLoaded, draft, updateDraft, removeDraft };
 }

@@ -60,7 +60,7 @@ export async function openProspect({ quotes = [], ...values } = {}) {
   const prospect = buildProspect({ model_interest_id: TERRA.id, quotes, ...values });
   fakeApi.prospects.set(prospect.id, prospect);
   fakeApi.setHandler('GET /catalogue', () => CATALOGUE);
-  fakeApi.setHandler('POST /quotes', () => buildQuote());
+  fakeApi.setHandler('POST /quotes', ({ body }) => buildQuote(body));
   fakeApi.setHandler('GET /quotes/:id', () => ({
     ...(quotes[0] ?? buildQuote()),
     prospect_id: prospect.id,
@@ -82,5 +82,17 @@ export async function openModelPicker(prospectValues) {
 export async function openConfigurator(prospectValues) {
   const fixture = await openModelPicker(prospectValues);
   await pressButton(/^Terra · SUV/);
+  return fixture;
+}
+
+export async function openReview(prospectValues) {
+  const fixture = await openConfigurator(prospectValues);
+  await pressButton('Review quote');
+  return fixture;
+}
+
+export async function openQuote(quoteValues) {
+  const fixture = await openProspect({ quotes: [buildQuote(quoteValues)] });
+  await pressButton(/Q-1001 · /);
   return fixture;
 }

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ModelUnavailableScreen } from '../../components/quotes/ModelUnavailableScreen';
 import { QuoteLoadingScreen } from '../../components/quotes/QuoteLoadingScreen';
 import { useModelSummaries } from '../../hooks/useModelSummaries';
-import { useQuote, useQuoteDraft } from '../../hooks/useQuotes';
+import { useQuoteDraft } from '../../hooks/useQuoteDrafts';
+import { useQuote } from '../../hooks/useQuotes';
 import { Configurator } from './Configurator';
 
 /** Params: `modelId`, and optionally `prospectId` and `revisedQuoteId`. */

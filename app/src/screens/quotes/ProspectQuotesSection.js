@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { isQuotableProspect } from '@showlane/domain/quotes/isQuotableProspect';
 import FileText from 'lucide-react-native/icons/file-text';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RoundButton } from '../../components/common/RoundButton';
 import { RowGroup } from '../../components/common/RowGroup';
 import { EmptyCard } from '../../components/feedback/EmptyCard';
 import { Section } from '../../components/layout/Section';
 import { usePermission } from '../../contexts/AuthContext';
-import { useConfirm } from '../../contexts/ConfirmContext';
-import { useDraft } from '../../hooks/useDraft';
-import { getQuoteDraftKey } from '../../hooks/useQuotes';
+import { useQuoteDrafts } from '../../hooks/useQuoteDrafts';
 import { joinDetails } from '../../utils/joinDetails';
 import { PricingRow } from './PricingRow';
+import { QuoteDraftRow } from './QuoteDraftRow';
 import { useValidityBadge } from './useValidityBadge';
 
 const COLLAPSED_QUOTE_COUNT = 3;
@@ -33,53 +30,19 @@ const QuoteRow = ({ quote }) => {
   );
 };
 
-const DraftRow = ({ prospectId, draft: { pricing, revisedQuoteId }, onDiscard }) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const askConfirmation = useConfirm();
-
-  const handleDiscard = async () => {
-    const isConfirmed = await askConfirmation({
-      title: t('quotes.discardDraftTitle'),
-      message: t('quotes.discardDraftMessage', { title: pricing.title }),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) onDiscard();
-  };
-
-  return (
-    <PricingRow
-      pricing={pricing}
-      detail={t('quotes.draft')}
-      detailColour="warning"
-      trailingControl={
-        <RoundButton icon={Trash2} label={t('quotes.discardDraft')} onPress={handleDiscard} />
-      }
-      onPress={() =>
-        navigation.navigate('Configurator', {
-          prospectId,
-          revisedQuoteId,
-          modelId: pricing.model_id,
-        })
-      }
-    />
-  );
-};
-
-/** A prospect's saved quotes, newest first, under any draft that this device holds. */
+/** A prospect's saved quotes, newest first, under the drafts that this device holds. */
 export const ProspectQuotesSection = ({ prospect }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canWrite = usePermission('writeProspects');
-  const { draft, removeDraft } = useDraft(getQuoteDraftKey(prospect.id));
+  const { drafts: storedDrafts, removeDraft } = useQuoteDrafts(prospect.id);
   const [isExpanded, setIsExpanded] = useState(false);
 
   const canQuote = canWrite && isQuotableProspect(prospect);
-  const hasDraft = canQuote && Boolean(draft);
+  const drafts = canQuote ? storedDrafts : [];
   const quotes = isExpanded ? prospect.quotes : prospect.quotes.slice(0, COLLAPSED_QUOTE_COUNT);
 
-  if (quotes.length === 0 && !hasDraft) {
+  if (quotes.length === 0 && drafts.length === 0) {
     // A quoted prospect has no quotes only while a list row stands in for its detail.
     if (!canQuote || prospect.status === 'quoted') return null;
 
@@ -104,7 +67,14 @@ export const ProspectQuotesSection = ({ prospect }) => {
   return (
     <Section title={t('quotes.sectionTitle')} action={expandAction}>
       <RowGroup>
-        {hasDraft && <DraftRow prospectId={prospect.id} draft={draft} onDiscard={removeDraft} />}
+        {drafts.map((draft) => (
+          <QuoteDraftRow
+            key={draft.revisedQuoteId ?? 'new'}
+            prospectId={prospect.id}
+            draft={draft}
+            onDiscard={() => removeDraft(draft)}
+          />
+        ))}
         {quotes.map((quote) => (
           <QuoteRow key={quote.id} quote={quote} />
         ))}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ModelUnavailableScreen } from '../../components/quotes/ModelUnavailableScreen';
 import { QuoteLoadingScreen } from '../../components/quotes/QuoteLoadingScreen';
 import { useProspect } from '../../hooks/useProspect';
-import { useQuoteDraft } from '../../hooks/useQuotes';
+import { useQuoteDraft } from '../../hooks/useQuoteDrafts';
 import { QuoteReviewForm } from './review/QuoteReviewForm';
 import { useReviewPricing } from './review/useReviewPricing';
 

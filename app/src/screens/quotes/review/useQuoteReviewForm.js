@@ -40,10 +40,10 @@ export function useQuoteReviewForm({ review, prospectId, prospect, quoteDraft })
   const form = useAppForm({
     schema: buildQuoteReviewSchema(pricing.total),
     defaultValues: { ...initialValues, ...quoteDraft.draft?.adjustments },
-    onSubmit: (adjustments) => saveQuote(adjustments),
+    onSubmit: saveQuote,
     describeSaveError,
     onSaved: (quote) => {
-      if (quoteDraft.draft) quoteDraft.removeDraft();
+      quoteDraft.removeDraft();
       showToast(t('quoteReview.saved', { reference: quote.reference }));
       navigation.dispatch(buildOpenQuoteAction(quote));
     },

@@ -1,5 +1,8 @@
+import isMatch from 'lodash/isMatch';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../contexts/ConfirmContext';
+import { useServices } from '../../../contexts/ServicesContext';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useCreateQuote } from '../../../hooks/useQuotes';
 import { useRecordId } from '../../../hooks/useRecordId';
@@ -10,7 +13,9 @@ export function useSaveQuote({ prospectId, prospect, pricing, revisedQuote }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const askConfirmation = useConfirm();
-  const id = useRecordId();
+  const { generateId } = useServices();
+  // Every attempt repeats these ids, so that a lost response cannot cause a second quote.
+  const idsRef = useRef({ id: useRecordId() });
   const { mutateAsync } = useCreateQuote();
 
   const formatTotals = ({ details }) => ({
@@ -26,22 +31,33 @@ export function useSaveQuote({ prospectId, prospect, pricing, revisedQuote }) {
       cancelLabel: t('quoteReview.reviewAgain'),
     });
 
-  async function saveQuote(adjustments, expectedTotal = pricing.total) {
+  async function postQuote(values, expectedTotal = pricing.total) {
     try {
       return await mutateAsync({
-        ...adjustments,
-        id,
-        prospect_id: prospectId,
+        ...values,
         model_id: pricing.model_id,
         option_ids: pricing.option_ids,
         used_car_id: pricing.used_car_id,
-        supersedes_id: revisedQuote?.id,
         expected_total: expectedTotal,
+        // A quote can be superseded only once.
+        supersedes_id: revisedQuote?.superseded_by_id ? null : revisedQuote?.id,
+        ...idsRef.current,
       });
     } catch (error) {
       if (error.code !== 'total_changed' || !(await confirmChangedTotal(error))) throw error;
-      return saveQuote(adjustments, error.details.total);
+      return postQuote(values, error.details.total);
     }
+  }
+
+  async function saveQuote(adjustments) {
+    const values = { ...adjustments, prospect_id: prospectId };
+    const quote = await postQuote(values);
+    if (isMatch(quote, values)) return quote;
+
+    // The server had stored an earlier attempt. A quote is frozen, so the edits need a new one.
+    const isSameProspect = quote.prospect_id === prospectId;
+    idsRef.current = { id: generateId(), supersedes_id: isSameProspect ? quote.id : null };
+    return postQuote(values);
   }
 
   function describeSaveError(error) {

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { createActivity } from '../../server/test/support/activityFactories.js';
 import { createProspect, createUser } from '../../server/test/support/factories.js';
 import { listCalendarEvents, setCalendarState } from '../support/fakeCalendarState.js';
@@ -166,4 +167,80 @@ test("Today lists tomorrow's activity as coming up", async ({ app, backend }) =>
   await app.openTab('Today');
 
   await expect(app.getText('Coming up tomorrow')).toBeVisible();
+});
+
+test('calling again before the retry is due adds no second call', async ({ app, backend }) => {
+  const { salesperson, prospect, listActivities } = await setUpProspect(backend);
+  await createActivity(salesperson, prospect, {
+    due_at: addDays(new Date(), 2),
+    no_answer_count: 1,
+  });
+  await app.signIn(salesperson);
+
+  await app.pressButton('Call Priya Raman');
+  await app.chooseOption('No answer');
+  await app.pressButton('Reschedule call');
+
+  await expect.poll(listActivities).toMatchObject([{ no_answer_count: 2 }]);
+});
+
+test('rescheduling an unanswered call with sync off clears calendar_event_id', async ({
+  app,
+  backend,
+}) => {
+  const { salesperson, listActivities } = await setUpProspect(backend);
+  await app.signIn(salesperson);
+  await addActivity(app);
+  await expect(app.getControl('button', /Call In the calendar$/)).toBeVisible();
+
+  await app.pressButton('Mark done: Call, Priya Raman');
+  await app.chooseOption('No answer');
+  await app.getControl('switch', /^Sync to calendar/).click();
+  await app.pressButton('Reschedule call');
+
+  await expect
+    .poll(listActivities)
+    .toMatchObject([{ sync_to_calendar: false, calendar_event_id: null }]);
+});
+
+test('the activity form says when the planned time has passed', async ({ app, backend }) => {
+  const { salesperson } = await setUpProspect(backend);
+  await app.signIn(salesperson);
+  await app.openProspect('Priya Raman');
+  await app.pressButton('Add activity');
+
+  await app.pickDateTime(/^Date and time, Date/, '2020-01-06');
+
+  await expect(app.getText('This time has already passed.')).toBeVisible();
+});
+
+test('a prospect first opened offline shows a next step beyond this week', async ({
+  app,
+  backend,
+}) => {
+  const { salesperson, prospect } = await setUpProspect(backend);
+  await createActivity(salesperson, prospect, { type: 'meeting', due_at: addDays(new Date(), 10) });
+  await app.signIn(salesperson);
+  await app.waitUntilStored('own-open');
+  await app.setOffline(true);
+
+  await app.openProspect('Priya Raman');
+
+  await expect(app.getText('Meeting')).toBeVisible();
+});
+
+test('Today shows a new lead while the app stays in the foreground', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const salesperson = await createUser(backend);
+  await page.clock.install();
+  await app.signIn(salesperson);
+  await expect(app.getText('You have no open prospects.')).toBeVisible();
+  await createProspect(salesperson);
+
+  await page.clock.fastForward('05:00');
+
+  await expect(app.getText('Priya Raman')).toBeVisible();
 });

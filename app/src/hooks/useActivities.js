@@ -16,6 +16,10 @@ const NEW_ACTIVITY_VALUES = {
   calendar_event_id: null,
 };
 
+// No device makes an event for an activity that still has the calendar_event_id of a removed one.
+const clearUnsyncedEventId = (values) =>
+  values.sync_to_calendar === false ? { ...values, calendar_event_id: null } : values;
+
 /**
  * Saves activities through the outbox and then updates the calendar. The activity is stored
  * first, so no calendar problem can lose it; a toast explains the problem.
@@ -53,6 +57,6 @@ export function useActivityWrites() {
       ),
 
     editActivity: (activity, values, toastKey = 'activities.saved') =>
-      saveWrite(buildUpdateWrite('activities', activity, values), toastKey),
+      saveWrite(buildUpdateWrite('activities', activity, clearUnsyncedEventId(values)), toastKey),
   };
 }

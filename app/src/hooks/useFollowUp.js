@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { isOpenItem, isTestDrive } from '@showlane/domain/activities/agendaItemState';
+import { isTestDrive } from '@showlane/domain/activities/agendaItemState';
+import { findActivityForContact } from '@showlane/domain/activities/findActivityForContact';
+import { getCurrentDate } from '@showlane/domain/common/dates';
 import { useState } from 'react';
 import { CompleteActivitySheet } from '../components/activities/CompleteActivitySheet';
 import { useContactLauncher } from './useContactLauncher';
@@ -17,22 +19,25 @@ const getItemProspect = (item) => ({
 export function useFollowUp() {
   const navigation = useNavigation();
   const launchContact = useContactLauncher();
-  const { getDayOffset } = useFormatters();
+  const { timeZone } = useFormatters();
   const [sheetProps, setSheetProps] = useState(null);
 
-  /** Opens the device's app, then offers to log it, completing a due activity of the same type. */
-  async function contactProspect(prospect, type, agendaItems = []) {
+  /** Opens the device's app, then offers to log it, against one of `agendaItems` if any fits. */
+  async function contactProspect(prospect, type, agendaItems) {
     const address = type === 'email' ? prospect.email : prospect.phone;
-    const activity = agendaItems.find(
-      (item) => item.type === type && isOpenItem(item) && getDayOffset(item.due_at) <= 0,
-    );
+    const activity = findActivityForContact(agendaItems, {
+      prospectId: prospect.id,
+      type,
+      date: getCurrentDate(timeZone),
+      timeZone,
+    });
     if (await launchContact(type, address)) setSheetProps({ prospect, type, activity });
   }
 
   return {
     contactProspect,
-    contactForActivity: (activity, type) =>
-      contactProspect(getItemProspect(activity), type, [activity]),
+    contactForActivity: (activity, type, agendaItems) =>
+      contactProspect(getItemProspect(activity), type, agendaItems),
     completeActivity: (activity) =>
       setSheetProps({ prospect: getItemProspect(activity), activity }),
     openProspect: (prospectId) => navigation.navigate('ProspectDetail', { prospectId }),

@@ -1,10 +1,9 @@
 import { isOpenItem, isTestDrive } from '@showlane/domain/activities/agendaItemState';
-import { getLocalDate } from '@showlane/domain/common/dates';
 import differenceBy from 'lodash/differenceBy';
 import { useCurrentUser } from '../contexts/AuthContext';
 import { listQueuedProspects, mergeProspect } from '../services/sync/mergeOutbox';
 import { useAgendaByDate } from './useAgenda';
-import { useCurrentTime } from './useCurrentTime';
+import { useCurrentDate } from './useCurrentDate';
 import { useUnfetchedEntries } from './useOutbox';
 import { useToday } from './useToday';
 
@@ -41,6 +40,7 @@ function summariseAgenda(today, itemsByDate, currentDate) {
   const listOpenItems = (date) => (itemsByDate[date] ?? []).filter(isOpenItem);
 
   return {
+    agendaItems: Object.values(itemsByDate).flat(),
     appointments: listOpenItems(currentDate),
     nextDayAppointments: listOpenItems(nextDate),
     overdueActivities,
@@ -55,7 +55,7 @@ export function useSalesDay() {
   const today = query.data;
   const entries = useUnfetchedEntries(query.dataUpdatedAt);
   const itemsByDate = useAgendaByDate(today?.agenda_items, query.dataUpdatedAt);
-  const currentDate = getLocalDate(useCurrentTime(), user.organisation.time_zone);
+  const currentDate = useCurrentDate();
 
   // After a change of role, the cached response may have no sales figures.
   if (!today?.agenda_items) return { query: { ...query, data: undefined } };

@@ -1,4 +1,6 @@
 import { resolveQuickTime } from '@showlane/domain/activities/quickTimes';
+import { isPast } from 'date-fns/isPast';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ChoiceField } from '../forms/ChoiceField';
@@ -10,19 +12,21 @@ export const ALREADY_DONE = 'already_done';
 export const DueTimeFields = ({ form, choices }) => {
   const { t } = useTranslation();
   const { timeZone } = useFormatters();
-  const { control, setValue, getValues } = form;
+  const { control, setValue } = form;
+  const [timeChoice, dueAt] = useWatch({ control, name: ['time_choice', 'due_at'] });
+  const isPlanned = timeChoice !== ALREADY_DONE;
 
   const handleChoice = (choice) => {
     const currentTime = new Date();
-    const dueAt =
+    const instant =
       choice === ALREADY_DONE
         ? currentTime.toISOString()
         : resolveQuickTime(choice, currentTime, timeZone);
-    setValue('due_at', dueAt, { shouldDirty: true, shouldValidate: true });
+    setValue('due_at', instant, { shouldDirty: true, shouldValidate: true });
   };
 
   const handleExactTime = () => {
-    if (getValues('time_choice') !== ALREADY_DONE) setValue('time_choice', null);
+    if (isPlanned) setValue('time_choice', null);
   };
 
   return (
@@ -40,6 +44,7 @@ export const DueTimeFields = ({ form, choices }) => {
         control={control}
         name="due_at"
         label={t('fields.due_at')}
+        hint={isPlanned && isPast(dueAt) ? t('activities.timePassed') : undefined}
         onChange={handleExactTime}
       />
     </>

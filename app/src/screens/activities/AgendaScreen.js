@@ -1,4 +1,4 @@
-import { addDaysToDate, getLocalDate } from '@showlane/domain/common/dates';
+import { addDaysToDate } from '@showlane/domain/common/dates';
 import { daysInWeek } from 'date-fns/constants';
 import times from 'lodash/times';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -14,7 +14,7 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { Row } from '../../components/layout/Row';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { useWeekAgenda } from '../../hooks/useAgenda';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useFollowUp } from '../../hooks/useFollowUp';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLayout } from '../../hooks/useLayout';
@@ -25,9 +25,9 @@ import { AgendaGrid } from './AgendaGrid';
 export const AgendaScreen = () => {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const { formatShortDate, timeZone } = useFormatters();
+  const { formatShortDate } = useFormatters();
   const followUp = useFollowUp();
-  const currentDate = getLocalDate(useCurrentTime(), timeZone);
+  const currentDate = useCurrentDate();
   const [weekOffset, setWeekOffset] = useState(0);
   const dates = times(daysInWeek, (index) =>
     addDaysToDate(currentDate, weekOffset * daysInWeek + index),

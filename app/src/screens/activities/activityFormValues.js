@@ -31,13 +31,11 @@ export const toFormValues = (activity) => ({
 
 /** A completed `activity` keeps its due_at, so that reports can tell whether it was on time. */
 export function toActivityValues({ time_choice: timeChoice, ...values }, activity) {
-  if (timeChoice === ALREADY_DONE) {
-    return {
-      ...values,
-      done_at: values.due_at,
-      due_at: activity?.due_at ?? values.due_at,
-      sync_to_calendar: activity?.sync_to_calendar ?? false,
-    };
-  }
-  return values.sync_to_calendar ? values : { ...values, calendar_event_id: null };
+  if (timeChoice !== ALREADY_DONE) return values;
+  return {
+    ...values,
+    done_at: values.due_at,
+    due_at: activity?.due_at ?? values.due_at,
+    sync_to_calendar: activity?.sync_to_calendar ?? false,
+  };
 }

@@ -91,6 +91,16 @@ export const NextStepsSection = ({ prospect, isLoading, isEditable, followUp }) 
     );
   }
 
+  // A list row that stands in for the detail has only the type and time of a step beyond this week.
+  if (prospect.next_step) {
+    return (
+      <Section title={t('prospects.nextStep')}>
+        <RowGroup>
+          <PlannedStepRow item={prospect.next_step} isEditable={false} followUp={followUp} />
+        </RowGroup>
+      </Section>
+    );
+  }
   if (!isEditable || !isOpenStatus(prospect.status)) return null;
   return (
     <Section title={t('prospects.nextStep')}>

@@ -8,7 +8,7 @@ import { getCustomerName } from '../../utils/getCustomerName';
 import { joinDetails } from '../../utils/joinDetails';
 import { ContactButton } from './ContactButton';
 
-export const OverdueList = ({ activities, followUp }) => {
+export const OverdueList = ({ activities, day, followUp }) => {
   const { t } = useTranslation();
   const { getDayOffset } = useFormatters();
 
@@ -34,7 +34,9 @@ export const OverdueList = ({ activities, followUp }) => {
           <ContactButton
             contact={{ name, phone: activity.prospect_phone, email: activity.prospect_email }}
             preferredType={activity.type}
-            onPress={(contactType) => followUp.contactForActivity(activity, contactType)}
+            onPress={(contactType) =>
+              followUp.contactForActivity(activity, contactType, day.agendaItems)
+            }
           />
         }
         onPress={() => followUp.openAgendaItem(activity)}

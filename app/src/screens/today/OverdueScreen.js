@@ -25,7 +25,7 @@ export const OverdueScreen = () => {
         />
       )}
       {day?.overdueCount > 0 && (
-        <OverdueList activities={day.overdueActivities} followUp={followUp} />
+        <OverdueList activities={day.overdueActivities} day={day} followUp={followUp} />
       )}
       {omittedCount > 0 && (
         <AppText colour="secondary" align="center">

@@ -18,6 +18,7 @@ export const OverdueSection = ({ day, followUp }) => {
     >
       <OverdueList
         activities={day.overdueActivities.slice(0, VISIBLE_ACTIVITY_COUNT)}
+        day={day}
         followUp={followUp}
       />
     </Section>

@@ -25,9 +25,6 @@ export const UncontactedLeads = ({ day, followUp }) => {
   const { isWide } = useLayout();
   if (day.leads.length === 0) return null;
 
-  const listDueItems = (lead) =>
-    [...day.overdueActivities, ...day.appointments].filter((item) => item.prospect_id === lead.id);
-
   const rows = (
     <RowGroup>
       {day.leads.slice(0, VISIBLE_LEAD_COUNT).map((lead) => (
@@ -44,7 +41,7 @@ export const UncontactedLeads = ({ day, followUp }) => {
             <ContactButton
               contact={lead}
               variant="accent"
-              onPress={(type) => followUp.contactProspect(lead, type, listDueItems(lead))}
+              onPress={(type) => followUp.contactProspect(lead, type, day.agendaItems)}
             />
           }
           onPress={() => followUp.openProspect(lead.id)}

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../support/renderApp';
-import { openConfigurator, openModelPicker } from './quoteTestSupport';
+import { openConfigurator, openModelPicker, openQuote } from './quoteTestSupport';
 
 const EXTRA_NAMES = ['Tow bar', 'Exhaust', 'Panoramic roof', 'Winter pack'];
 
@@ -64,6 +64,20 @@ describe('ConfiguratorScreen', () => {
     await pressButton('Swap');
 
     expect(await findTotal('€43,250.00')).toBeOnTheScreen();
+  });
+
+  it('offers a swap back to the quoted car at its quoted total', async () => {
+    await openQuote({ option_ids: ['Base', 'Tow bar'], total: '35000.00' });
+    await pressButton('Revise');
+    await pressButton(/^Change the options/);
+    await pressControl('checkbox', /^Tow bar/);
+    await findTotal('€36,900.00');
+    await pressControl('checkbox', /^Exhaust/);
+
+    await pressButton('Swap to Tow bar');
+
+    await screen.findByText('New total');
+    expect(screen.getByText('€35,000.00')).toBeOnTheScreen();
   });
 
   it('re-renders only the extras whose state a toggle changes', async () => {

@@ -42,8 +42,15 @@ export const Configurator = ({ prospectId, onCompare, onReview, ...configuration
   const insets = useSafeAreaInsets();
   const { isLandscape, isLarge } = useWindowShape();
   const subtitle = useProspectSubtitle(prospectId);
-  const { options, pricing, isRetained, unavailableLines, toggleOption, resetOptions } =
-    useConfiguration(configurationProps);
+  const {
+    options,
+    pricing,
+    isRetained,
+    unavailableLines,
+    priceOptions,
+    toggleOption,
+    resetOptions,
+  } = useConfiguration(configurationProps);
 
   const handleReview = () => {
     onChange(pricing);
@@ -84,7 +91,12 @@ export const Configurator = ({ prospectId, onCompare, onReview, ...configuration
                 isRetained={isRetained}
                 unavailableLines={unavailableLines}
               />
-              <OptionSections model={model} selectedOptions={options} onToggle={toggleOption} />
+              <OptionSections
+                model={model}
+                selectedOptions={options}
+                priceOptions={priceOptions}
+                onToggle={toggleOption}
+              />
             </ScrollView>
             {isLarge && !isLandscape && (
               <BreakdownPane pricing={pricing} style={styles.breakdownBesideOptions} />

@@ -23,10 +23,19 @@ export function useConfiguration({ model, initialPricing, revisedQuote, onChange
     (ids) => resolveConfiguration(model.options, ids ?? restoredPricing?.option_ids),
     [model.options, restoredPricing],
   );
+
+  function priceOptions(selectedOptions) {
+    const currentPricing = priceNewCar({
+      model,
+      options: selectedOptions,
+      campaign: model.campaign,
+      date,
+    });
+    return findRetainedPricing(revisedQuote, currentPricing, date) ?? currentPricing;
+  }
+
   const options = resolveOptions(chosenIds);
-  const currentPricing = priceNewCar({ model, options, campaign: model.campaign, date });
-  const retainedPricing = findRetainedPricing(revisedQuote, currentPricing, date);
-  const pricing = retainedPricing ?? currentPricing;
+  const pricing = priceOptions(options);
 
   const notifyChange = useEffectEvent(() => onChange(pricing));
   useEffect(() => {
@@ -51,8 +60,9 @@ export function useConfiguration({ model, initialPricing, revisedQuote, onChange
   return {
     options,
     pricing,
-    isRetained: Boolean(retainedPricing),
+    isRetained: Boolean(findRetainedPricing(revisedQuote, pricing, date)),
     unavailableLines: restoredPricing ? listUnavailableLines(model.options, restoredPricing) : [],
+    priceOptions,
     toggleOption,
     resetOptions: () => setChosenIds([]),
   };

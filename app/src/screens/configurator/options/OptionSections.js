@@ -32,7 +32,7 @@ const OptionSection = ({ title, detail, children }) => (
 );
 
 /** The trims, colours and extras of `model`. A conflicting option is disabled and offers a swap. */
-export const OptionSections = ({ model, selectedOptions, onToggle }) => {
+export const OptionSections = ({ model, selectedOptions, priceOptions, onToggle }) => {
   const { t } = useTranslation();
   const { describeConflicts, describeOptionPrice } = useCatalogueText();
   const [swapOption, setSwapOption] = useState(null);
@@ -105,6 +105,7 @@ export const OptionSections = ({ model, selectedOptions, onToggle }) => {
           model={model}
           option={swapOption}
           selectedOptions={selectedOptions}
+          priceOptions={priceOptions}
           onConfirm={onToggle}
           onClose={() => setSwapOption(null)}
         />

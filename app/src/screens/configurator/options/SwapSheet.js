@@ -1,5 +1,4 @@
 import { resolveConfiguration } from '@showlane/domain/catalogue/configuration';
-import { calculateQuoteTotal } from '@showlane/domain/quotes/pricing';
 import difference from 'lodash/difference';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,7 +15,7 @@ import { joinDetails } from '../../../utils/joinDetails';
 import { useCatalogueText } from '../useCatalogueText';
 
 /** Shows all that choosing the conflicting `option` adds and removes, and the resulting total. */
-export const SwapSheet = ({ model, option, selectedOptions, onConfirm, onClose }) => {
+export const SwapSheet = ({ model, option, selectedOptions, priceOptions, onConfirm, onClose }) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { describeOptionPrice, getOptionLabel } = useCatalogueText();
@@ -26,10 +25,7 @@ export const SwapSheet = ({ model, option, selectedOptions, onConfirm, onClose }
     model.options,
     [option, ...selectedOptions].map(({ id }) => id),
   );
-  const nextTotal = calculateQuoteTotal(
-    [model.base_price, ...nextOptions.map(({ price }) => price)],
-    model.campaign?.discount_pct,
-  );
+  const nextTotal = priceOptions(nextOptions).total;
 
   const handleConfirm = () => {
     onClose();

@@ -1,3 +1,4 @@
+import { createModel } from '../../server/test/support/catalogueFactories.js';
 import {
   createColleague,
   createProspect,
@@ -152,4 +153,17 @@ test('a change on another device shows on return to the foreground', async ({ ap
   await app.returnToForeground();
 
   await expect(app.getText('Priya Raman')).toBeVisible();
+});
+
+test('a prospect captured offline names its model of interest', async ({ app, backend }) => {
+  await createModel(backend, { name: 'Gala' });
+  await app.signIn(await createUser(backend));
+  await app.pressButton('New prospect');
+  await app.fillField('Name', 'Marco Bellini');
+  await app.chooseOption('Gala');
+  await app.setOffline(true);
+
+  await app.pressButton('Save prospect');
+
+  await expect(app.getText('Walk-in · interested in Gala')).toBeVisible();
 });

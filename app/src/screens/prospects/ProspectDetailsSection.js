@@ -6,16 +6,15 @@ import { DetailRow } from '../../components/common/DetailRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/layout/Section';
 import { useCurrentUser } from '../../contexts/AuthContext';
-import { useCatalogue } from '../../hooks/useCatalogue';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useModelInterestName } from './useModelInterestName';
 
 export const ProspectDetailsSection = ({ prospect, isEditable }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const { formatPhone } = useFormatters();
-  // The catalogue names a model chosen offline; the server names one that is no longer sold.
-  const model = useCatalogue().data?.models.find(({ id }) => id === prospect.model_interest_id);
+  const modelName = useModelInterestName(prospect);
   const consentedChannels = CONSENT_CHANNELS.filter(({ consentField }) => prospect[consentField]);
 
   const valueByField = pickBy({
@@ -24,7 +23,7 @@ export const ProspectDetailsSection = ({ prospect, isEditable }) => {
     postal_address: prospect.postal_address,
     source: t(`prospectSources.${prospect.source}`),
     fleet_customer_id: prospect.fleet_customer_id && prospect.fleet_customer_company,
-    model_interest_id: prospect.model_interest_id && (model?.name ?? prospect.model_interest_name),
+    model_interest_id: modelName,
     owner_id: prospect.owner_id !== user.id && prospect.owner_name,
     marketing:
       consentedChannels.map(({ channel }) => t(`channels.${channel}`)).join(', ') ||

@@ -6,18 +6,19 @@ import { getCustomerName } from '../../utils/getCustomerName';
 import { joinDetails } from '../../utils/joinDetails';
 import { ProspectActions } from '../pipeline/ProspectActions';
 import { StatusProgress } from './StatusProgress';
+import { useModelInterestName } from './useModelInterestName';
 
 const MAX_TITLE_LENGTH = 32;
 
 export const ProspectHero = ({ prospect, hasName }) => {
   const { t } = useTranslation();
   const { formatPhone } = useFormatters();
+  const modelName = useModelInterestName(prospect);
   const name = getCustomerName(prospect.name);
   const summary = joinDetails(
     prospect.phone && formatPhone(prospect.phone),
     t(`prospectSources.${prospect.source}`),
-    prospect.model_interest_name &&
-      t('prospects.interestedIn', { model: prospect.model_interest_name }),
+    modelName && t('prospects.interestedIn', { model: modelName }),
   );
 
   return (

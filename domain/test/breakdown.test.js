@@ -50,10 +50,12 @@ describe('calculateBalance', () => {
     assert.equal(calculateBalance(quote), '34007.50');
   });
 
-  it('reads a decimal comma, and a blank amount as zero', () => {
-    const quote = buildQuote('1000.00', { dealer_discount: '99,5', delivery_charge: ' ' });
+  it('reads a decimal comma', () => {
+    assert.equal(calculateBalance(buildQuote('1000.00', { dealer_discount: '99,5' })), '900.50');
+  });
 
-    assert.equal(calculateBalance(quote), '900.50');
+  it('reads a blank amount as zero', () => {
+    assert.equal(calculateBalance(buildQuote('1000.00', { delivery_charge: ' ' })), '1000.00');
   });
 });
 

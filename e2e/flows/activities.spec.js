@@ -244,3 +244,19 @@ test('Today shows a new lead while the app stays in the foreground', async ({
 
   await expect(app.getText('Priya Raman')).toBeVisible();
 });
+
+test('the week says which days are missing after two days offline', async ({
+  app,
+  backend,
+  page,
+}) => {
+  await page.clock.install();
+  await app.signIn(await createUser(backend));
+  await expect(app.getText('You have no open prospects.')).toBeVisible();
+  await app.setOffline(true);
+  await page.clock.setSystemTime(addDays(new Date(), 2));
+
+  await app.pressButton('Week');
+
+  await expect(app.getText(/^Appointments after .* haven’t been loaded yet/)).toBeVisible();
+});

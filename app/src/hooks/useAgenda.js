@@ -1,6 +1,7 @@
 import { getAgendaItemState } from '@showlane/domain/activities/agendaItemState';
-import { getCurrentDate, getLocalDate } from '@showlane/domain/common/dates';
+import { addDaysToDate, getCurrentDate, getLocalDate } from '@showlane/domain/common/dates';
 import { useQuery } from '@tanstack/react-query';
+import { daysInWeek } from 'date-fns/constants';
 import groupBy from 'lodash/groupBy';
 import { useApi, useCurrentUser } from '../contexts/AuthContext';
 import { fetchAgenda } from '../services/api/agendaApi';
@@ -17,7 +18,10 @@ export function useAgendaByDate(items, fetchedAt) {
   return groupBy(ownItems, (item) => getLocalDate(item.due_at, user.organisation.time_zone));
 }
 
-/** `data` maps dates to agenda items. Today's response stands in for the week that starts today. */
+/**
+ * `data` maps dates to agenda items. Today's response stands in for the week that starts today, so
+ * `lastLoadedDate` is before `to` if that response was fetched on an earlier day.
+ */
 export function useWeekAgenda({ from, to }) {
   const api = useApi();
   const { organisation } = useCurrentUser();
@@ -33,5 +37,12 @@ export function useWeekAgenda({ from, to }) {
   const query = isCurrentWeek ? todayQuery : agendaQuery;
   const items = isCurrentWeek ? todayQuery.data?.agenda_items : agendaQuery.data?.items;
   const itemsByDate = useAgendaByDate(items, query.dataUpdatedAt);
-  return { ...query, data: items && itemsByDate };
+  const firstLoadedDate = isCurrentWeek
+    ? getLocalDate(query.dataUpdatedAt, organisation.time_zone)
+    : from;
+  return {
+    ...query,
+    data: items && itemsByDate,
+    lastLoadedDate: addDaysToDate(firstLoadedDate, daysInWeek - 1),
+  };
 }

@@ -9,6 +9,7 @@ import { AppText } from '../../components/common/AppText';
 import { LinkButton } from '../../components/common/LinkButton';
 import { RoundButton } from '../../components/common/RoundButton';
 import { DashboardSkeleton } from '../../components/feedback/DashboardSkeleton';
+import { Notice } from '../../components/feedback/Notice';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Row } from '../../components/layout/Row';
@@ -33,6 +34,7 @@ export const AgendaScreen = () => {
     addDaysToDate(currentDate, weekOffset * daysInWeek + index),
   );
   const query = useWeekAgenda({ from: dates[0], to: dates.at(-1) });
+  const isIncomplete = query.data && !query.isFetching && query.lastLoadedDate < dates.at(-1);
   const Week = isWide ? AgendaGrid : AgendaDayList;
 
   const renderWeek = (itemsByDate) => (
@@ -66,6 +68,9 @@ export const AgendaScreen = () => {
       hero={weekSwitcher}
       onRefresh={query.refetch}
     >
+      {isIncomplete && (
+        <Notice message={t('agenda.incomplete', { date: formatShortDate(query.lastLoadedDate) })} />
+      )}
       <QueryContent
         query={query}
         skeleton={isWide ? <Skeleton>{renderWeek({})}</Skeleton> : <DashboardSkeleton />}

@@ -29,7 +29,7 @@ const findLinkPath = (output) => output.match(/\/set-password\/\S+/)[0];
 
 async function startMain(test) {
   const service = await startProductionServer(context);
-  test.after(() => service.terminate());
+  test.after(() => service.terminateProcess());
   return service;
 }
 
@@ -98,7 +98,7 @@ describe('the production entry point', () => {
     const pendingResponse = sendSignIn(service, user.email);
     await service.waitForOutput(/incoming request/);
 
-    service.terminate();
+    service.terminateProcess();
     await service.waitForOutput(/Service stopping/);
     await blockingTransaction.rollback().execute();
 
@@ -112,7 +112,7 @@ describe('the production entry point', () => {
 
     await sendSignIn(service, email);
 
-    service.terminate();
+    service.terminateProcess();
     const { output } = await service.exit;
     assert.match(output, /"req":\{"method":"POST","route":"\/auth\/sign-in"\}/);
     assert.ok(!output.includes(email));

@@ -37,7 +37,7 @@ it(
   async (test) => {
     const { api, email } = await createUser(context);
     const server = await startProductionServer(context);
-    test.after(() => server.terminate('SIGKILL'));
+    test.after(() => server.terminateProcess('SIGKILL'));
     await startBulkEmailCampaign(context, RECIPIENT_COUNT);
     await context.smtpServer.waitForMessageCount(1);
 

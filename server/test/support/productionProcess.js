@@ -42,12 +42,12 @@ export function startEntryPoint(commandLine, variables) {
     return output.match(pattern);
   }
 
-  function terminate(signal = 'SIGTERM') {
+  function terminateProcess(signal = 'SIGTERM') {
     child.kill(signal);
     return exit;
   }
 
-  return { exit, waitForOutput, terminate };
+  return { exit, waitForOutput, terminateProcess };
 }
 
 /**

@@ -12,10 +12,10 @@ export async function runInterruptedCampaign(context, { recipientCount, timeoutM
   try {
     const { id } = await startBulkEmailCampaign(context, recipientCount);
     await context.smtpServer.waitForMessageCount(recipientCount / 2, { signal });
-    await server.terminate('SIGKILL');
+    await server.terminateProcess('SIGKILL');
     server = await startProductionServer(context);
     return await reconcileCampaign(context, id, timeoutMs);
   } finally {
-    await server.terminate();
+    await server.terminateProcess();
   }
 }

@@ -11,7 +11,7 @@ import {
 import { getQuotableUsedCar } from '../stock/stockSaleService.js';
 
 /** Returns the options for `optionIds`. An omitted trim or colour is filled only with a free one. */
-function resolveRequestedOptions(modelOptions, optionIds) {
+function resolveChosenOptions(modelOptions, optionIds) {
   const requestedOptions = optionIds.map((id) => modelOptions.find((option) => option.id === id));
   if (requestedOptions.includes(undefined))
     throw new FieldError({ option_ids: 'option_not_offered' });
@@ -34,7 +34,7 @@ async function priceFromCatalogue(transaction, input, date) {
   const campaigns = await listUnexpiredCampaigns(transaction, date);
   return priceNewCar({
     model,
-    options: resolveRequestedOptions(modelOptions, input.option_ids),
+    options: resolveChosenOptions(modelOptions, input.option_ids),
     campaign: findBestCampaign(campaigns, model.id, date),
     date,
   });

@@ -13,10 +13,10 @@ pdfmake.setLocalAccessPolicy((filePath) => FONT_PATHS.includes(filePath));
 // pdfmake reports the page count only to its header and footer callbacks.
 async function renderDocument(definition) {
   let pageCount;
-  const header = (pageNumber, totalPageCount) => {
+  const recordPageCount = (pageNumber, totalPageCount) => {
     pageCount = totalPageCount;
   };
-  const content = await pdfmake.createPdf({ ...definition, header }).getBuffer();
+  const content = await pdfmake.createPdf({ ...definition, header: recordPageCount }).getBuffer();
   return { content, pageCount };
 }
 

@@ -34,8 +34,8 @@ test('the director of a new region', async ({ app, backend }) => {
 
 test('the manager of a new dealer', async ({ app, backend }) => {
   await app.signIn(await createUser(backend, { role: 'manager' }));
-  await saveScreenshotWithText(app, 'Team today', 'management-today-manager-empty');
-  await app.pressButton(/^Daily meeting/);
+  await app.saveScreenshot('management-today-manager-empty');
+  await app.openMenuItem('Daily meeting');
   await saveScreenshotWithText(app, /^No targets were set/, 'management-meeting-empty');
   await app.pressButton('Past meetings');
   await saveScreenshotWithText(app, 'No meetings yet', 'management-past-meetings-empty');

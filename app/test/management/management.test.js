@@ -27,13 +27,13 @@ async function openMeeting(viewName) {
     actions: [ACTION],
     team: [SALESPERSON, COLLEAGUE],
   };
-  fakeApi.setHandler('GET /today', () => buildToday({ team: [], meeting_held_at: null }));
   fakeApi.setHandler('GET /meetings/current', () => meeting);
   fakeApi.setHandler('POST /meetings', () => meeting);
   fakeApi.setHandler('PATCH /meetings/:id', () => meeting);
   fakeApi.setHandler('PATCH /meeting-actions/:id', () => ACTION);
   fakeApi.setHandler('DELETE /meeting-actions/:id', () => ({}));
   await renderSignedInApp(fakeApi, { email: 'manager@showlane.test' });
+  await pressControl('tab', 'More');
   await pressButton(/^Daily meeting/);
   await pressControl('tab', viewName);
   return { fakeApi, meeting };

@@ -116,7 +116,7 @@ test("a prospect's trade-in and reservation", async ({ app, backend }) => {
   await app.saveScreenshot('stock-trade-in-form');
 
   await app.pressButton('Save trade-in');
-  await saveScreenshotWithText(app, 'With the used-car team', 'stock-detail-trade-in');
+  await saveScreenshotWithText(app, 'Not done yet', 'stock-detail-trade-in');
 
   await app.pressButton('Back');
   await app.pressButton('Choose a used car');

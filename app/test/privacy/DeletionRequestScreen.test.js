@@ -5,6 +5,7 @@ import { FakeApiError } from '../support/fakeApiErrors';
 import { pressButton, pressControl, renderSignedInApp } from '../support/renderApp';
 import { startFakeApi } from '../support/startFakeApi';
 
+const RELATED_ROUTE = 'POST /deletion-requests/:id/related-requests';
 const PROCESS_ROUTE = 'POST /deletion-requests/:id/process';
 
 const REQUEST = {
@@ -21,6 +22,9 @@ const REQUEST = {
     { id: randomUUID(), name: 'Conor Walsh', role: 'sales' },
   ],
 };
+
+const RELATED_RECORD = { id: randomUUID(), dealer_name: 'Aurel Airside', has_same_phone: true };
+const CUSTOMER_VALUES = { subject_kind: 'prospect', related_records: [RELATED_RECORD] };
 
 async function openRequest(values) {
   const request = { ...REQUEST, ...values };
@@ -51,14 +55,24 @@ describe('DeletionRequestScreen', () => {
   });
 
   it('warns before erasing a customer who has a related record', async () => {
-    await openRequest({
-      subject_kind: 'prospect',
-      related_records: [{ id: randomUUID(), dealer_name: 'Aurel Airside', has_same_phone: true }],
-    });
+    await openRequest(CUSTOMER_VALUES);
 
     await pressButton('Erase now');
 
     expect(await screen.findByText(/^1 matching record hasn’t been added/)).toBeOnTheScreen();
+  });
+
+  it('adds a related record to the queue once confirmed', async () => {
+    const fakeApi = await openRequest(CUSTOMER_VALUES);
+    fakeApi.setHandler(RELATED_ROUTE, () => REQUEST);
+
+    await pressButton('Add');
+    await pressButton('Add to the queue');
+
+    await screen.findByText('Added to the queue');
+    expect(fakeApi.listRequests(RELATED_ROUTE)).toMatchObject([
+      { body: { prospect_id: RELATED_RECORD.id } },
+    ]);
   });
 
   it('shows the error and stays open when processing fails', async () => {

@@ -1,6 +1,6 @@
 import { DEFAULT_ACCENT_COLOUR, deriveAccentColours } from '@showlane/domain/accounts/branding';
 import { createContext, useContext, useMemo } from 'react';
-import { configureFonts, MD3LightTheme, PaperProvider, useTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider, useTheme } from 'react-native-paper';
 import { COLOURS, FONTS, SURFACE_COLOURS } from '../constants/theme';
 
 /** "light" or "dark": the surface that descendants are drawn on. */
@@ -17,11 +17,11 @@ function buildTheme(brandColour) {
   };
 
   return {
-    ...MD3LightTheme,
+    ...DefaultTheme,
     surfaces: { light, dark },
     fonts: configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal' } }),
     colors: {
-      ...MD3LightTheme.colors,
+      ...DefaultTheme.colors,
       primary: accent,
       onPrimary: onAccent,
       background: light.background,

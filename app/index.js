@@ -1,12 +1,12 @@
 import './intlPolyfills';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { preventAutoHideAsync as holdSplashScreen } from 'expo-splash-screen';
+import { preventAutoHideAsync as preventSplashAutoHide } from 'expo-splash-screen';
 import { App } from './src/App';
 import { createDeviceServices } from './src/services/device/createDeviceServices';
 import { readAppConfig } from './src/services/device/readAppConfig';
 
-holdSplashScreen();
+preventSplashAutoHide();
 
 const config = readAppConfig(Constants.expoConfig, __DEV__);
 const services = createDeviceServices(config);

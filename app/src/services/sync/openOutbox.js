@@ -1,5 +1,4 @@
 import isEmpty from 'lodash/isEmpty';
-import { waitAtMost } from '../../utils/waitAtMost';
 import { ApiError } from '../api/ApiError';
 import { createOutboxSender } from './createOutboxSender';
 import { openOutboxStore } from './openOutboxStore';
@@ -10,6 +9,7 @@ import {
   rebaseEntry,
   resolveConflictEntry,
 } from './outboxEntries';
+import { waitWithTimeout } from './waitWithTimeout';
 
 const SAVE_FLUSH_TIMEOUT_MS = 2500;
 
@@ -19,7 +19,7 @@ export async function openOutbox({ storage, isOnline, ...senderOptions }) {
   const { flushOutbox, stopSending } = createOutboxSender({ store, ...senderOptions });
 
   async function flushWithTimeout(timeoutMs) {
-    if (isOnline()) await waitAtMost(flushOutbox(), timeoutMs);
+    if (isOnline()) await waitWithTimeout(flushOutbox(), timeoutMs);
   }
 
   function findLatestUserEntry(recordId) {

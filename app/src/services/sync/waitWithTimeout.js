@@ -1,5 +1,5 @@
 /** Waits for `promise`, but no longer than `timeoutMs`. The work itself is not cancelled. */
-export async function waitAtMost(promise, timeoutMs) {
+export async function waitWithTimeout(promise, timeoutMs) {
   let timeoutId;
   const timeout = new Promise((resolve) => {
     timeoutId = setTimeout(resolve, timeoutMs);

@@ -1,3 +1,4 @@
+import { createUser } from '../../server/test/support/factories.js';
 import {
   createFlag,
   createManagedTeam,
@@ -31,6 +32,12 @@ test('the meeting shows the results of a chosen day against its targets', async 
   await app.pressButton('Done');
 
   await expect(app.getControl('group', 'Activities: 1 of 4')).toBeVisible();
+});
+
+test('a manager with no colleagues yet has the meeting on Today', async ({ app, backend }) => {
+  await app.signIn(await createUser(backend, { role: 'manager' }));
+
+  await expect(app.getControl('button', /^Daily meeting/)).toBeVisible();
 });
 
 test('a saved meeting stores its targets and actions', async ({ app, backend }) => {

@@ -20,9 +20,8 @@ export const TodayScreen = () => {
   const greeting = useGreeting();
   const followUp = useFollowUp();
   const { query, day } = useSalesDay();
-  const team = query.data?.team ?? [];
-  const hasTeam = team.length > 0;
-  const Sections = hasTeam ? ManagerSections : SalespersonSections;
+  const team = query.data?.team;
+  const Sections = team ? ManagerSections : SalespersonSections;
 
   const actions = (
     <>
@@ -44,7 +43,7 @@ export const TodayScreen = () => {
     <ScrollScreen
       {...greeting}
       actions={actions}
-      hero={hasTeam ? <TeamTodayTiles team={team} /> : <TodayTiles day={day} />}
+      hero={team?.length > 0 ? <TeamTodayTiles team={team} /> : <TodayTiles day={day} />}
       onRefresh={query.refetch}
     >
       <OutboxNotice />

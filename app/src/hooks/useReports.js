@@ -22,7 +22,6 @@ function useCancellableReport(options) {
     gcTime: REPORT_CACHE_TIME_MS,
     refetchOnWindowFocus: hasSettled,
     refetchOnReconnect: hasSettled,
-    meta: { ignoresWrites: true },
     ...options,
   });
 
@@ -51,6 +50,7 @@ export function useCustomReport(definition) {
     queryKey: ['reports', 'custom', definition],
     queryFn: ({ signal }) => fetchCustomReport(api, definition, signal),
     gcTime: 0,
+    meta: { ignoresWrites: true },
   });
 }
 

@@ -56,6 +56,9 @@ export default defineConfig([
       'no-restricted-properties': [
         'error',
         { property: 'toSorted' },
+        { object: 'Array', property: 'fromAsync' },
+        { object: 'Map', property: 'groupBy' },
+        { object: 'Object', property: 'groupBy' },
         { object: 'Intl', property: 'RelativeTimeFormat' },
         { object: 'Intl', property: 'ListFormat' },
       ],

@@ -27,7 +27,7 @@ export const InactiveVehicleListScreen = ({ navigation }) => {
   );
 
   return (
-    <Screen title={t('fleet.inactive.title')}>
+    <Screen title={t('fleet.inactive.title')} offlineBehaviour="blocked">
       <PagedList
         query={query}
         renderItem={renderVehicle}

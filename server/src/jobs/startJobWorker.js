@@ -1,4 +1,4 @@
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { Logger, parseCronItems, run as runWorker } from 'graphile-worker';
 import { enqueueJob } from './enqueueJob.js';
 import { buildTaskList, loadJobs } from './loadJobs.js';

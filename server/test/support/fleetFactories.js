@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import uniqueId from 'lodash/uniqueId.js';
 import { createModel } from './catalogueFactories.js';
 import { createUser, insertRow, postRecord } from './factories.js';

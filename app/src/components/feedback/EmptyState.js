@@ -9,7 +9,7 @@ import { Column } from '../layout/Column';
 
 const ARTWORK_SIZE = 128;
 
-const EmptyStateArtwork = ({ icon }) => {
+const IconArtwork = ({ icon }) => {
   const tint = { backgroundColor: useColours().accent };
   return (
     <View style={styles.artwork}>
@@ -20,12 +20,12 @@ const EmptyStateArtwork = ({ icon }) => {
   );
 };
 
-/** Fills its parent with a message. `action` holds the props of an optional AppButton. */
-export const EmptyState = ({ icon, title, message, action }) => {
+/** Fills its parent with a message under `artwork` or `icon`. `action` is AppButton's props. */
+export const EmptyState = ({ icon, artwork, title, message, action }) => {
   const { isShort } = useLayout();
   return (
     <Column align="center" gap="sm" style={styles.container}>
-      {!isShort && <EmptyStateArtwork icon={icon} />}
+      {!isShort && (artwork || <IconArtwork icon={icon} />)}
       <AppText role="heading" variant="section" align="center">
         {title}
       </AppText>

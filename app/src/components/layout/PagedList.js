@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { useColours } from '../../contexts/ThemeContext';
@@ -16,6 +16,9 @@ import { Grid } from './Grid';
 const MOUNTED_SCREEN_COUNT = 3;
 // Enough for a phone's first frame. FlatList then fills the window, and never unmounts these.
 const INITIAL_CARD_COUNT = 6;
+
+// Not `gap`: when a scroll offset falls between two cells, FlatList mounts every row above it.
+const RowSeparator = () => <View style={styles.separator} />;
 
 const NextPageStatus = ({ query }) => {
   const { t } = useTranslation();
@@ -63,9 +66,12 @@ export const PagedList = ({
       data={chunk(items, cellsPerRow)}
       keyExtractor={([firstItem]) => firstItem.id}
       renderItem={renderRow}
+      ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={header || null}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
       ListFooterComponent={<NextPageStatus query={query} />}
+      ListFooterComponentStyle={styles.footer}
       onEndReached={handleEndReached}
       initialNumToRender={Math.ceil(INITIAL_CARD_COUNT / cellsPerRow)}
       windowSize={MOUNTED_SCREEN_COUNT}
@@ -78,6 +84,9 @@ export const PagedList = ({
 };
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+  content: { flexGrow: 1, padding: SPACING.lg },
+  separator: { height: SPACING.md },
+  header: { paddingBottom: SPACING.md },
+  footer: { paddingTop: SPACING.md },
   spinner: { padding: SPACING.lg },
 });

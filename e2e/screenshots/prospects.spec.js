@@ -18,8 +18,9 @@ test('the prospect list and detail', async ({ app }) => {
   await expect(app.getText('No matches')).toBeVisible();
   await app.saveScreenshot('prospects-no-matches');
 
-  await app.openProspect('Priya Raman');
-  await app.saveScreenshot('prospects-detail');
+  await app.pressButton('Clear filters');
+  await app.pressButton(/^Priya Raman/);
+  await saveScreenshotWithText(app, /^Quote Q-/, 'prospects-detail');
   await saveScreenshotFromText(app, 'Timeline', 'prospects-detail-timeline');
 
   await app.pressButton('Add activity');

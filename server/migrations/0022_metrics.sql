@@ -7,15 +7,29 @@
 -- Closing a duplicate moves its activities, quotes and bookings, so only the views over prospects
 -- have to exclude duplicates.
 
+CREATE VIEW metric_test_drives WITH (security_invoker) AS
+SELECT
+  dealer_id, created_by AS user_id, start AS occurred_at, prospect_id,
+  1 AS test_drive_count
+FROM bookings
+WHERE kind = 'test_drive' AND state <> 'cancelled';
+
+CREATE INDEX bookings_metrics ON bookings (dealer_id, start)
+  INCLUDE (created_by, prospect_id)
+  WHERE kind = 'test_drive' AND state <> 'cancelled';
+
 -- Its index is prospects_dealer_list.
 CREATE VIEW metric_created_prospects WITH (security_invoker) AS
 SELECT
-  dealer_id, first_owner_id AS user_id, created_at AS occurred_at, id AS prospect_id,
+  prospects.dealer_id, first_owner_id AS user_id, created_at AS occurred_at, id AS prospect_id,
   CASE status WHEN 'lost' THEN coalesce(last_open_status, 'new') ELSE status END AS furthest_status,
   1 AS prospect_count,
+  (test_driven.prospect_id IS NOT NULL)::integer AS test_driven_count,
   (first_contacted_at IS NOT NULL)::integer AS contacted_count,
   greatest(date_part('epoch', first_contacted_at - created_at) / 60, 0)::integer AS contact_delay_minutes
 FROM prospects
+LEFT JOIN (SELECT DISTINCT dealer_id, prospect_id FROM metric_test_drives) AS test_driven
+  ON test_driven.dealer_id = prospects.dealer_id AND test_driven.prospect_id = prospects.id
 WHERE duplicate_of_id IS NULL;
 
 CREATE VIEW metric_won_prospects WITH (security_invoker) AS
@@ -99,24 +113,6 @@ FROM quotes;
 
 CREATE INDEX quotes_metrics ON quotes (dealer_id, created_at) INCLUDE (created_by);
 
-CREATE VIEW metric_test_drives WITH (security_invoker) AS
-SELECT
-  dealer_id, created_by AS user_id, start AS occurred_at, prospect_id,
-  1 AS test_drive_count
-FROM bookings
-WHERE kind = 'test_drive' AND state <> 'cancelled';
-
-CREATE INDEX bookings_metrics ON bookings (dealer_id, start)
-  INCLUDE (created_by, prospect_id)
-  WHERE kind = 'test_drive' AND state <> 'cancelled';
-
-CREATE VIEW metric_test_driven_prospects WITH (security_invoker) AS
-SELECT
-  dealer_id, user_id, occurred_at, prospect_id,
-  1 AS test_driven_count
-FROM metric_created_prospects
-WHERE (dealer_id, prospect_id) IN (SELECT dealer_id, prospect_id FROM metric_test_drives);
-
 CREATE VIEW metric_activities WITH (security_invoker) AS
 SELECT
   dealer_id, user_id, done_at AS occurred_at, prospect_id,
@@ -162,5 +158,5 @@ $$;
 GRANT SELECT ON
   metric_created_prospects, metric_won_prospects, metric_lost_prospects, metric_open_prospects,
   metric_sales, metric_registrations, metric_quotes, metric_test_drives,
-  metric_test_driven_prospects, metric_activities, metric_follow_ups
+  metric_activities, metric_follow_ups
 TO showlane_staff;

@@ -22,15 +22,11 @@ LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
         SELECT
           sum(prospect_count) AS prospect_count,
           sum(contacted_count) AS contacted_count,
-          sum(contact_delay_minutes) AS contact_delay_minutes
+          sum(contact_delay_minutes) AS contact_delay_minutes,
+          sum(test_driven_count) AS test_driven_count
         FROM metric_created_prospects
         WHERE dealer_id = dealer.dealer_id AND occurred_at >= starts_at AND occurred_at < ends_at
       ) AS created,
-      LATERAL (
-        SELECT sum(test_driven_count) AS test_driven_count
-        FROM metric_test_driven_prospects
-        WHERE dealer_id = dealer.dealer_id AND occurred_at >= starts_at AND occurred_at < ends_at
-      ) AS test_driven,
       LATERAL (
         SELECT sum(won_count) AS won_count
         FROM metric_won_prospects

@@ -11,9 +11,8 @@ const ANY_PERIOD = sql`true`;
 const METRIC_VIEWS = [
   {
     name: 'metric_created_prospects',
-    measures: ['prospect_count', 'contacted_count', 'contact_delay_minutes'],
+    measures: ['prospect_count', 'contacted_count', 'contact_delay_minutes', 'test_driven_count'],
   },
-  { name: 'metric_test_driven_prospects', measures: ['test_driven_count'] },
   { name: 'metric_won_prospects', measures: ['won_count'] },
   { name: 'metric_lost_prospects', measures: ['lost_count'] },
   {

@@ -11,6 +11,12 @@ export async function startSmtpServer({ onMessage } = {}) {
   const rejections = new Map();
   const arrivals = new EventEmitter();
 
+  function recordMessage(message) {
+    messages.push(message);
+    onMessage?.(message);
+    arrivals.emit('message');
+  }
+
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -19,13 +25,9 @@ export async function startSmtpServer({ onMessage } = {}) {
       const responseCode = rejections.get(address);
       callback(responseCode && Object.assign(new Error('Recipient refused'), { responseCode }));
     },
-    async onData(stream, session, callback) {
-      const message = await simpleParser(stream);
-      messages.push(message);
-      onMessage?.(message);
-      arrivals.emit('message');
-      callback();
-    },
+    // Parsing fails when the client disconnects in mid-message, as a killed server does.
+    onData: (stream, session, callback) =>
+      simpleParser(stream).then(recordMessage).then(callback, callback),
   });
   smtpServer.on('error', (error) => console.warn(`SMTP client connection failed: ${error.code}`));
 

@@ -1,4 +1,4 @@
-// Exports the preview once and serves it on loopback at the port given as the first argument.
+// Exports the preview once and serves it on loopback at the first argument's port, or a free one.
 import { execSync } from 'node:child_process';
 import { createServer } from 'node:http';
 import path from 'node:path';
@@ -12,7 +12,8 @@ execSync('npm run export', {
   env: { ...process.env, ...EXPO_ENVIRONMENT },
   stdio: 'inherit',
 });
-createServer(sirv(path.join(previewDirectory, 'dist'))).listen(
-  Number(process.argv[2]),
-  '127.0.0.1',
+
+const server = createServer(sirv(path.join(previewDirectory, 'dist')));
+server.listen(Number(process.argv[2] ?? 0), '127.0.0.1', () =>
+  console.log(`Preview export on http://127.0.0.1:${server.address().port}`),
 );

@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions, VIEWPORTS } from './support/browserOptions.js';
 
-const EXPORT_PORT = 8093;
 const SCREENSHOT_VIEWPORTS = { ...VIEWPORTS, largeText: VIEWPORTS.phone };
 
 // PREVIEW_URL points the tests at a running preview instead of a fresh export.
@@ -9,8 +8,9 @@ const PREVIEW_URL = process.env.PREVIEW_URL;
 const SCREENSHOT_SIZES = process.env.SCREENSHOT_SIZES ?? 'phone,tablet';
 
 const exportServer = {
-  command: `node ../dev/servePreviewExport.js ${EXPORT_PORT}`,
-  port: EXPORT_PORT,
+  command: 'node ../dev/servePreviewExport.js',
+  // Playwright passes the named group to its workers as PREVIEW_URL.
+  wait: { stdout: /Preview export on (?<preview_url>\S+)/ },
   timeout: 600_000,
 };
 
@@ -23,7 +23,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   webServer: PREVIEW_URL ? undefined : exportServer,
   use: {
-    baseURL: PREVIEW_URL ?? `http://127.0.0.1:${EXPORT_PORT}`,
+    baseURL: PREVIEW_URL,
     viewport: VIEWPORTS.phone,
     actionTimeout: 15_000,
     launchOptions: getLaunchOptions(),

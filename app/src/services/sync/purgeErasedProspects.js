@@ -12,9 +12,9 @@ export async function purgeErasedProspects(
   const draftKeys = await drafts.listKeys();
   await Promise.all(draftKeys.filter(hasErasedId).map(drafts.removeValue));
 
-  const predicate = (query) => hasErasedId(JSON.stringify([query.queryKey, query.state.data]));
-  queryClient.removeQueries({ predicate, type: 'inactive' });
-  queryClient.invalidateQueries({ predicate });
+  const isErasedQuery = (query) => hasErasedId(JSON.stringify([query.queryKey, query.state.data]));
+  queryClient.removeQueries({ predicate: isErasedQuery, type: 'inactive' });
+  queryClient.invalidateQueries({ predicate: isErasedQuery });
 
   calendarSync.syncCalendar();
   await fileSharing.removeSharedFiles();

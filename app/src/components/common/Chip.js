@@ -2,8 +2,8 @@ import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET_SIZE } from '../../constants/layout';
 import { COLOURS, DISABLED_OPACITY, RADIUS, SPACING } from '../../constants/theme';
-import { useServices } from '../../contexts/ServicesContext';
 import { SurfaceContext, useColours } from '../../contexts/ThemeContext';
+import { useSelectionHandler } from '../../hooks/useSelectionHandler';
 import { Row } from '../layout/Row';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -22,18 +22,13 @@ const APPEARANCE_BY_SURFACE = {
 
 /** A pill that is one of several choices (`role` "radio") or a toggle (`role` "checkbox"). */
 export const Chip = ({ label, icon, isSelected, isDisabled = false, role = 'radio', onPress }) => {
-  const { haptics } = useServices();
+  const handlePress = useSelectionHandler(onPress);
   const colours = useColours();
   const { selected, unselected } = APPEARANCE_BY_SURFACE[useContext(SurfaceContext)];
   const { fill, content, border } = isSelected ? selected : unselected;
   const pillColours = {
     backgroundColor: colours[fill],
     borderColor: colours[border] ?? COLOURS.transparent,
-  };
-
-  const handlePress = () => {
-    haptics.signalSelection();
-    onPress();
   };
 
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { DISABLED_OPACITY, SPACING } from '../../constants/theme';
-import { useServices } from '../../contexts/ServicesContext';
+import { useSelectionHandler } from '../../hooks/useSelectionHandler';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { VehicleImage } from './VehicleImage';
@@ -16,12 +16,7 @@ export const VehicleTile = ({
   style,
   children,
 }) => {
-  const { haptics } = useServices();
-
-  const handlePress = () => {
-    haptics.signalSelection();
-    onPress();
-  };
+  const handlePress = useSelectionHandler(onPress);
 
   return (
     <Card

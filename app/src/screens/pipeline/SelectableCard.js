@@ -7,7 +7,7 @@ import { AppIcon } from '../../components/common/AppIcon';
 import { Card } from '../../components/common/Card';
 import { Column } from '../../components/layout/Column';
 import { SPACING } from '../../constants/theme';
-import { useServices } from '../../contexts/ServicesContext';
+import { useSelectionHandler } from '../../hooks/useSelectionHandler';
 
 const MARK_ICONS = {
   radio: { selected: CircleCheck, unselected: Circle },
@@ -16,12 +16,7 @@ const MARK_ICONS = {
 
 /** A card that is one of several choices (`role` "radio") or a toggle (`role` "checkbox"). */
 export const SelectableCard = ({ role = 'radio', isSelected, onPress, children }) => {
-  const { haptics } = useServices();
-
-  const handlePress = () => {
-    haptics.signalSelection();
-    onPress();
-  };
+  const handlePress = useSelectionHandler(onPress);
 
   return (
     <Card
